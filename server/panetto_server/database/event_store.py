@@ -29,11 +29,13 @@ class EventStore:
         """Store `events` in one statement, or raise `DatabaseUnavailableError`."""
         if not events:
             return
-        insert_task = asyncio.create_task(self._insert_events(events))
+        timed_out = asyncio.Event()
+        insert_task = asyncio.create_task(self._insert_events(events, timed_out))
         try:
             # Without shield, wait_for also awaits the cancellation, which takes psycopg 10 s on a hanging connection.
             await asyncio.wait_for(asyncio.shield(insert_task), WRITE_TIMEOUT_SECONDS)
         except TimeoutError as error:
+            timed_out.set()
             insert_task.cancel()
             raise DatabaseUnavailableError(f"No response within {WRITE_TIMEOUT_SECONDS} s") from error
         except DBAPIError as error:
@@ -42,8 +44,12 @@ class EventStore:
     async def close(self) -> None:
         await self._engine.dispose()
 
-    async def _insert_events(self, events: Sequence[UsageEvent]) -> None:
+    async def _insert_events(self, events: Sequence[UsageEvent], timed_out: asyncio.Event) -> None:
         received_on = datetime.now(UTC).date()
         rows = [{"install_id": event.install_id, "name": event.name, "received_on": received_on} for event in events]
-        async with self._engine.begin() as connection:
+        async with self._engine.connect() as connection:
             await connection.execute(insert(UsageEventRow).values(rows))
+            # The client sends a timed-out batch again. Cancellation alone does not prevent this commit: if a hanging
+            # connection closes while the task is being cancelled, the pool reconnects and the task continues.
+            if not timed_out.is_set():
+                await connection.commit()

@@ -24,6 +24,7 @@ class DatabaseProxy:
         self._upstream_host = upstream_host
         self._upstream_port = upstream_port
         self._server = None
+        self._connection_generation = 0
 
     def start(self):
         self._server = ReusableAddressServer((LOOPBACK_HOST, self.port), self._forward_traffic)
@@ -36,10 +37,15 @@ class DatabaseProxy:
             server.shutdown()
             server.server_close()
 
+    def close_connections(self):
+        """Close the open connections and keep accepting new ones."""
+        self._connection_generation += 1
+
     def _forward_traffic(self, client, _client_address, _server):
+        generation = self._connection_generation
         with self._connect_upstream() as upstream, suppress(ConnectionError):
             destinations = {client: upstream, upstream: client}
-            while self._server:
+            while self._server and generation == self._connection_generation:
                 readable_sockets, _, _ = select.select(destinations, [], [], POLL_INTERVAL_SECONDS)
                 for source in readable_sockets:
                     chunk = source.recv(65536)

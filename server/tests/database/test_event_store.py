@@ -1,5 +1,6 @@
 """The event store's behaviour during database outages, observed through the HTTP API."""
 
+import asyncio
 import time
 from concurrent.futures import ThreadPoolExecutor
 
@@ -36,6 +37,15 @@ def client(request, proxy, database, database_url, monkeypatch):
 
 def post_event(client):
     return client.post("/events", json=build_batch())
+
+
+async def get_other_tasks():
+    return asyncio.all_tasks() - {asyncio.current_task()}
+
+
+async def wait_for_new_tasks(previous_tasks):
+    new_tasks = await get_other_tasks() - previous_tasks
+    await asyncio.gather(*new_tasks, return_exceptions=True)
 
 
 def test_answers_503_within_5_seconds_when_connections_are_rejected(client, proxy):
@@ -99,6 +109,31 @@ def test_does_not_store_a_batch_that_timed_out_on_a_lock(client, database):
 
     assert blocked_response.status_code == 503
     assert count_events(database) == 1
+
+
+def test_cancels_a_timed_out_statement_in_the_database(client, database):
+    idle_tasks = client.portal.call(get_other_tasks)
+    database.exec_driver_sql("BEGIN; LOCK TABLE usage_events")
+
+    post_event(client)
+    client.portal.call(wait_for_new_tasks, idle_tasks)
+
+    waiting_locks = database.exec_driver_sql(
+        "SELECT pid FROM pg_locks WHERE relation = 'usage_events'::regclass AND NOT granted"
+    )
+    assert waiting_locks.all() == []
+
+
+def test_does_not_store_a_timed_out_batch_when_its_hanging_connection_closes(client, proxy, database):
+    idle_tasks = client.portal.call(get_other_tasks)
+    proxy.is_dropping_traffic = True
+    post_event(client)
+
+    proxy.is_dropping_traffic = False
+    proxy.close_connections()
+    client.portal.call(wait_for_new_tasks, idle_tasks)
+
+    assert count_events(database) == 0
 
 
 def test_logs_an_outage_without_the_install_id(client, proxy, caplog):
