@@ -1,0 +1,122 @@
+import { action, computed, makeObservable, observable } from 'mobx'
+import createLimiter from 'p-limit'
+
+import { planReminder } from '../domain/reminder'
+import { createReminderMessage } from '../i18n/reminderMessage'
+
+// iOS rejects a date that is no longer in the future when the request arrives.
+const MIN_RESCHEDULE_LEAD_MS = 2000
+
+/** Keeps the one pending reminder in line with the active bake, the preferences and the system permission. */
+export class ReminderStore {
+  permissionStatus = 'granted'
+  isRequestingPermission = false
+  hasSyncFailed = false
+  /** The ID of the reminder that this process scheduled last, or null. */
+  #scheduledId = null
+  #enqueue = createLimiter(1)
+
+  constructor({ reminders, bakeStore, preferencesStore }) {
+    this.reminders = reminders
+    this.bakeStore = bakeStore
+    this.preferencesStore = preferencesStore
+    makeObservable(this, {
+      permissionStatus: observable,
+      isRequestingPermission: observable,
+      hasSyncFailed: observable,
+      deliveryProblem: computed,
+      setState: action,
+    })
+  }
+
+  /** Why the current timer may not ring on time: 'disabled', 'denied', 'failed', 'inexact', or null. */
+  get deliveryProblem() {
+    const { timer } = this.bakeStore
+    if (!timer || this.isRequestingPermission) return null
+    if (!this.preferencesStore.prefs.notificationsEnabled) return 'disabled'
+    // Until a timer starts, the user may never have been asked.
+    if (this.permissionStatus === 'denied') return timer.state === 'idle' ? null : 'denied'
+    if (this.hasSyncFailed) return 'failed'
+    return this.permissionStatus === 'inexact' ? 'inexact' : null
+  }
+
+  syncReminder() {
+    return this.#enqueue(async () => {
+      try {
+        await this.#reconcileReminder()
+        this.setState({ hasSyncFailed: false })
+      } catch {
+        this.setState({ hasSyncFailed: true })
+      }
+    })
+  }
+
+  /** Shows the system prompt, if it is still available, once `pendingSave` has resolved. */
+  async requestPermissionAfter(pendingSave) {
+    if (!this.preferencesStore.prefs.notificationsEnabled || this.isRequestingPermission) return pendingSave
+
+    this.setState({ isRequestingPermission: true })
+    await pendingSave
+    // The prompt is awaited outside the queue, which must keep running while the prompt is open. The sync reports
+    // a failing notification module.
+    await Promise.allSettled([this.reminders.requestPermission()])
+    await this.syncReminder()
+    this.setState({ isRequestingPermission: false })
+  }
+
+  /** iOS lists no notification switch in its settings until the app has asked, so this asks first. */
+  async openPermissionSettings() {
+    if ((await this.reminders.requestPermission()) === 'denied') await this.reminders.openSystemSettings()
+    await this.syncReminder()
+  }
+
+  async requestExactAlarmPermission() {
+    await this.reminders.requestExactAlarmPermission()
+    await this.syncReminder()
+  }
+
+  /** Like `syncReminder`, but also removes reminders that this process has not scheduled. */
+  resetReminders() {
+    this.#enqueue(() => {
+      this.#scheduledId = null
+    })
+    return this.syncReminder()
+  }
+
+  setState(changes) {
+    Object.assign(this, changes)
+  }
+
+  async #reconcileReminder() {
+    this.setState({ permissionStatus: await this.reminders.getPermissionStatus() })
+
+    const { bake, timer } = this.bakeStore
+    const isAllowed = this.preferencesStore.prefs.notificationsEnabled && this.permissionStatus !== 'denied'
+    const plan = isAllowed && timer ? planReminder(bake, timer) : null
+    // This timer's reminder is about to ring, or is late. Cancelling it now would silence it.
+    if (plan && timer.notificationId && isImminent(plan)) return
+
+    // A force-stop deletes Android's alarms without notice, so a pending reminder is always scheduled again.
+    await this.#cancelReminder()
+    if (plan && Date.parse(plan.dueAt) > Date.now()) await this.#scheduleReminder(bake, plan)
+    await this.bakeStore.setNotificationId(timer, this.#scheduledId)
+  }
+
+  async #cancelReminder() {
+    await (this.#scheduledId ? this.reminders.cancel(this.#scheduledId) : this.reminders.cancelAll())
+    this.#scheduledId = null
+  }
+
+  async #scheduleReminder(bake, plan) {
+    const message = createReminderMessage(bake, plan)
+    try {
+      this.#scheduledId = await this.reminders.schedule(bake.id, bake.currentStep, plan.dueAt, message)
+    } catch (error) {
+      if (!isImminent(plan)) throw error
+    }
+  }
+}
+
+function isImminent(plan) {
+  return Date.parse(plan.dueAt) - Date.now() < MIN_RESCHEDULE_LEAD_MS
+}
