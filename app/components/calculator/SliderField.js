@@ -1,0 +1,60 @@
+import Slider from '@react-native-community/slider'
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useFormatter } from '../../context/FormatterContext'
+import { useRootStore } from '../../context/StoreContext'
+import { useColors } from '../../hooks/useColors'
+import { SPACING, TOUCH_TARGET_SIZE } from '../../style/tokens'
+import { FieldRow } from './FieldRow'
+import { NumberInput } from './NumberInput'
+
+export function SliderField({ field }) {
+  return (
+    <View style={styles.container}>
+      <FieldRow field={field}>
+        <NumberInput field={field} width={88} unitWidth={26} />
+      </FieldRow>
+      <FieldSlider field={field} />
+    </View>
+  )
+}
+
+// The native slider emits single-precision floats, so it works in whole ticks of the field's step.
+const FieldSlider = observer(function FieldSlider({ field }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const colors = useColors()
+  const { calculatorStore } = useRootStore()
+  const { min, max, step, unit } = field.rule
+  const convertToTick = value => Math.round(value / step)
+
+  function handleValueChange(tick) {
+    // A typed value between two ticks stays until the thumb really moves.
+    if (Math.round(tick) !== convertToTick(field.value)) field.dragTo(Math.round(tick) * step)
+  }
+
+  return (
+    <Slider
+      accessibilityLabel={t('calculator.slider', { field: t(`field.${field.name}`) })}
+      accessibilityValue={{ text: formatter.formatQuantity(field.value, unit) }}
+      minimumValue={convertToTick(min)}
+      maximumValue={convertToTick(max)}
+      step={1}
+      value={convertToTick(field.value)}
+      onValueChange={handleValueChange}
+      onSlidingComplete={() => calculatorStore.flushPendingSave()}
+      thumbSize={24}
+      thumbTintColor={colors.accent}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.divider}
+      style={styles.slider}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  container: { marginBottom: -SPACING.sm },
+  slider: { height: TOUCH_TARGET_SIZE, marginTop: -SPACING.xs },
+})

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '../../style/tokens'
+import { AppText } from './AppText'
+import { Row } from './Row'
+
+export function Section({ title, caption, children }) {
+  return (
+    <View style={styles.section}>
+      <Row align='baseline'>
+        <AppText role='heading' variant='subtitle'>
+          {title}
+        </AppText>
+        {caption && (
+          <AppText variant='caption' color='textMuted'>
+            {caption}
+          </AppText>
+        )}
+      </Row>
+      {children}
+    </View>
+  )
+}
+
+/** Renders nothing if `text` is null. */
+export function TextSection({ title, text }) {
+  if (text === null) return null
+
+  return (
+    <Section title={title}>
+      <AppText color='textMuted'>{text}</AppText>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs },
+})

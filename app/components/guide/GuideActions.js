@@ -1,0 +1,74 @@
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useFormatter } from '../../context/FormatterContext'
+import { useRootStore } from '../../context/StoreContext'
+import { getNextStep, hasNextPizza, isBakingPizzas } from '../../domain/bake'
+import { SPACING } from '../../style/tokens'
+import { Button } from '../core/Button'
+
+/** The footer of the current step. Its main button is primary only once the timer has nothing left to count. */
+export const CurrentStepActions = observer(function CurrentStepActions({ bake, guardPress, onFinish }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const { bakeStore } = useRootStore()
+  const { timerStatus } = bakeStore
+  const mainVariant = timerStatus === null || timerStatus === 'expired' ? 'primary' : 'secondary'
+  const nextStep = getNextStep(bake)
+
+  if (nextStep) {
+    return (
+      <Button
+        variant={mainVariant}
+        label={t('guide.next', { title: formatter.formatTitle(nextStep) })}
+        onPress={() => guardPress(() => bakeStore.completeStep(bake.currentStep))}
+      />
+    )
+  }
+
+  const offersNextPizza = isBakingPizzas(bake) && hasNextPizza(bake) && timerStatus !== 'idle'
+  return (
+    <View style={styles.row}>
+      <Button
+        variant={offersNextPizza ? 'secondary' : mainVariant}
+        label={t('guide.finish')}
+        onPress={() => guardPress(onFinish)}
+        style={styles.button}
+      />
+      {offersNextPizza && (
+        <Button
+          variant={mainVariant}
+          label={t('guide.nextPizza')}
+          onPress={() => guardPress(() => bakeStore.advancePizza())}
+          style={styles.button}
+        />
+      )}
+    </View>
+  )
+})
+
+/** The footer of any other step's page. */
+export function OtherStepActions({ bake, viewedIndex, guardPress, onViewCurrentStep }) {
+  const { t } = useTranslation()
+  const { bakeStore } = useRootStore()
+
+  return (
+    <View style={styles.row}>
+      {viewedIndex < bake.currentStep && (
+        <Button
+          variant='secondary'
+          label={t('guide.returnToStep')}
+          onPress={() => guardPress(() => bakeStore.returnToStep(viewedIndex))}
+          style={styles.button}
+        />
+      )}
+      <Button label={t('guide.viewCurrentStep')} onPress={() => guardPress(onViewCurrentStep)} style={styles.button} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+})

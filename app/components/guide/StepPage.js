@@ -1,0 +1,80 @@
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import { useFormatter } from '../../context/FormatterContext'
+import { isFirstMixStep, isTimedStep } from '../../domain/steps'
+import { usePinnedLayout } from '../../hooks/usePinnedLayout'
+import { SPACING } from '../../style/tokens'
+import { AmountList } from '../bake/AmountList'
+import { AppText } from '../core/AppText'
+import { Card } from '../core/Card'
+import { EdgeFade } from '../core/EdgeFade'
+import { IconLabel } from '../core/IconLabel'
+import { Row } from '../core/Row'
+import { ReadinessCue } from './ReadinessCue'
+import { ReminderBanner } from './ReminderBanner'
+import { StepImage } from './StepImage'
+import { TimerCard } from './TimerCard'
+import { Troubleshooting } from './Troubleshooting'
+import { UndoNotice } from './UndoNotice'
+import { YeastDilution } from './YeastDilution'
+
+export function StepPage({ bake, step, guardPress }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const { canPinPanel } = usePinnedLayout()
+  const isMotionReduced = useReducedMotion()
+  const scrollViewRef = useRef(null)
+  const scrollToOffset = y => scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced })
+  const getText = field => formatter.formatRecipeText(step, field, bake)
+  const isCurrent = step.index === bake.currentStep
+  const timerCard = isCurrent && isTimedStep(step) && <TimerCard bake={bake} guardPress={guardPress} />
+
+  return (
+    <>
+      <View style={styles.scrollArea}>
+        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+          {isCurrent && <UndoNotice guardPress={guardPress} />}
+          {isCurrent && <ReminderBanner />}
+          <StepImage recipe={bake.recipe} step={step} />
+          <Row align='baseline'>
+            <AppText role='heading' variant='headline'>
+              {formatter.formatTitle(step)}
+            </AppText>
+            <AppText variant='caption' color='textMuted'>
+              {t('step.position', { number: step.index + 1, total: bake.recipe.steps.length })}
+            </AppText>
+          </Row>
+          {!isCurrent && isTimedStep(step) && (
+            <IconLabel icon='clock-outline'>{formatter.formatDuration(step.durationMin)}</IconLabel>
+          )}
+          {!canPinPanel && timerCard}
+          {isFirstMixStep(bake.recipe.steps, step) && (
+            <>
+              <Card style={styles.amounts}>
+                <AmountList bake={bake} />
+              </Card>
+              <YeastDilution bake={bake} onExpand={scrollToOffset} />
+            </>
+          )}
+          <AppText variant='instruction'>{getText('text')}</AppText>
+          {getText('readinessText') && <ReadinessCue text={getText('readinessText')} />}
+          {getText('troubleshootingText') && (
+            <Troubleshooting text={getText('troubleshootingText')} onExpand={scrollToOffset} />
+          )}
+        </ScrollView>
+        <EdgeFade edge='bottom' height={SPACING.lg} />
+      </View>
+      {canPinPanel && timerCard && <View style={styles.pinnedTimer}>{timerCard}</View>}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrollArea: { flex: 1 },
+  content: { flexGrow: 1, gap: 10, padding: SPACING.lg, paddingTop: SPACING.md },
+  amounts: { paddingVertical: 2 },
+  pinnedTimer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+})

@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
+
+import { useFormatter } from '../../context/FormatterContext'
+import { useRootStore } from '../../context/StoreContext'
+import { getCurrentStep } from '../../domain/bake'
+import { Notice } from '../core/Notice'
+
+/** Has no timeout: it stays until the next action, because a lost 17-hour timer cannot be set again from memory. */
+export const UndoNotice = observer(function UndoNotice({ guardPress }) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const { bakeStore } = useRootStore()
+  if (!bakeStore.undoState) return null
+
+  const previousStep = getCurrentStep(bakeStore.undoState.bake)
+  const title = formatter.formatTitle(previousStep)
+  const hasGoneBack = previousStep.index > bakeStore.bake.currentStep
+
+  return (
+    <Notice
+      tone='neutral'
+      icon='restore'
+      text={hasGoneBack ? t('guide.undo.wentBack', { title }) : t('guide.undo.leftTimer', { title })}
+      actionLabel={t('guide.undo.action')}
+      onAction={() => guardPress(() => bakeStore.undo())}
+    />
+  )
+})
