@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+/** Runs the timeouts that fall due within `durationMs`, and all pending promises. */
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+/** Presses a control and lets no time pass, so that a second call is a double tap. */
+export async function tapControl(name, role = 'button') {
+  await fireEvent.press(screen.getByRole(role, { name }))
+  await advanceTime(0)
+}
+
+/**
+ * Presses a control and waits out the double-tap guard. The wall clock is then set back, so that expected times stay
+ * round numbers.
+ */
+export async function pressControl(name, role) {
+  const currentTimeMs = Date.now()
+  await tapControl(name, role)
+  await advanceTime(400)
+  jest.setSystemTime(currentTimeMs)
+}
+
+/** Types into a field and keeps the focus in it. */
+export async function typeText(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text)
+  await advanceTime(0)
+}
+
+/** Types into a field and leaves it. */
+export async function enterText(label, text) {
+  await typeText(label, text)
+  await fireEvent(screen.getByLabelText(label), 'blur')
+  await advanceTime(0)
+}
+
+export function swipeToStep(stepIndex) {
+  return fireEvent(screen.getByTestId('pager'), 'swipe', stepIndex)
+}
+
+/** Goes from Home to the detail screen of a recipe. */
+export async function openRecipe(title) {
+  await pressControl('Recipes')
+  await pressControl(new RegExp(`^${title},`))
+}
+
+/** Goes from Home to the first step of a new bake. */
+export async function startBake(recipeTitle) {
+  await openRecipe(recipeTitle)
+  await pressControl('Calculate')
+  await pressControl('Start bake with these amounts')
+}
