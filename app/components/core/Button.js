@@ -5,7 +5,7 @@ import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
 
-const VARIANTS = {
+export const BUTTON_VARIANTS = {
   primary: { fill: 'primary', color: 'onPrimary' },
   secondary: { fill: 'surface', color: 'text' },
   raised: { fill: 'surfaceRaised', color: 'text' },
@@ -15,7 +15,7 @@ const VARIANTS = {
 }
 
 export function Button({ label, variant = 'primary', icon, style, ...touchableProps }) {
-  const { fill, color } = VARIANTS[variant]
+  const { fill, color } = BUTTON_VARIANTS[variant]
 
   return (
     <Touchable aria-label={label} {...touchableProps} fill={fill} style={[styles.button, style]}>
