@@ -106,14 +106,16 @@ async function upsertChannel() {
   if (Platform.OS !== 'android') return null
 
   // Omitting `sound` selects the default sound: null is silent, and 'default' logs an error.
-  const channel = { name: i18n.t('reminder.channelName'), importance: AndroidImportance.HIGH }
+  // Vibration is off by default, and the app cannot enable it once the channel exists.
+  const channel = { name: i18n.t('reminder.channelName'), importance: AndroidImportance.HIGH, enableVibrate: true }
   // Expo Go can reject channel calls, and then delivers on its own channel.
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, channel).catch(() => null)
 }
 
-// Android reports the permission as granted while the user has disabled the channel.
+// Android reports the permission as granted while the user has disabled the channel. From Android 13, `granted` is
+// only the runtime permission, and `status` also reflects whether the app's notifications are enabled.
 function canDeliver(permission, channel) {
-  return permission.granted && channel?.importance !== AndroidImportance.NONE
+  return permission.status === 'granted' && channel?.importance !== AndroidImportance.NONE
 }
 
 // The library returns its last response again on every launch until it is cleared.
