@@ -47,6 +47,7 @@ export class Formatter {
   }
 
   formatRiseRange({ minRiseH, maxRiseH }) {
+    if (minRiseH === maxRiseH) return this.formatQuantity(maxRiseH, 'h')
     return `${this.formatNumber(minRiseH)}–${this.formatQuantity(maxRiseH, 'h')}`
   }
 
