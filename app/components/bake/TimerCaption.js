@@ -16,9 +16,11 @@ export const TimerCaption = observer(function TimerCaption({ runningLabel }) {
 
   return (
     <View accessible style={[styles.caption, { flexBasis: MIN_WIDTH * fontScale }]}>
-      <AppText variant='caption' color='textMuted' align='right'>
-        {label}
-      </AppText>
+      {label && (
+        <AppText variant='caption' color='textMuted' align='right'>
+          {label}
+        </AppText>
+      )}
       <AppText variant='captionBold' align='right'>
         {detail}
       </AppText>
@@ -34,8 +36,8 @@ function useCaptionLines(runningLabel) {
   const pizzaLabel =
     isBakingPizzas(bake) && t('timer.pizzaPosition', { number: bake.pizzaIndex + 1, total: bake.inputs.pizzaCount })
 
-  if (timerStatus === 'idle') return [pizzaLabel || t('timer.label'), t('timer.notStarted')]
-  if (timerStatus === 'paused') return [pizzaLabel || t('timer.label'), t('timer.paused')]
+  if (timerStatus === 'idle') return [pizzaLabel, t('timer.notStarted')]
+  if (timerStatus === 'paused') return [pizzaLabel, t('timer.paused')]
 
   const endTime = formatter.formatDayAndTime(Date.parse(timer.endsAt), clockStore.currentMinuteMs)
   if (timerStatus === 'running') return [pizzaLabel || runningLabel, endTime]

@@ -26,5 +26,5 @@ export const TotalWeight = observer(function TotalWeight() {
 })
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '40%', paddingRight: SPACING.md },
+  container: { paddingRight: SPACING.md },
 })

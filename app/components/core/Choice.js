@@ -1,11 +1,14 @@
 import { StyleSheet } from 'react-native'
 
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { SPACING } from '../../style/tokens'
 import { AppText } from './AppText'
 import { Touchable } from './Touchable'
 
 /** One option of a radio group: a filter chip or a segment. */
 export function Choice({ label, isSelected, onPress, style }) {
+  const isNarrow = useIsNarrow()
+
   return (
     <Touchable
       role='radio'
@@ -13,9 +16,9 @@ export function Choice({ label, isSelected, onPress, style }) {
       aria-checked={isSelected}
       fill={isSelected ? 'text' : 'surface'}
       onPress={onPress}
-      style={[styles.choice, style]}
+      style={[styles.choice, isNarrow && styles.narrowChoice, style]}
     >
-      <AppText color={isSelected ? 'background' : 'textMuted'} align='center'>
+      <AppText variant={isNarrow ? 'caption' : 'body'} color={isSelected ? 'background' : 'textMuted'} align='center'>
         {label}
       </AppText>
     </Touchable>
@@ -24,4 +27,5 @@ export function Choice({ label, isSelected, onPress, style }) {
 
 const styles = StyleSheet.create({
   choice: { justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  narrowChoice: { paddingHorizontal: SPACING.sm },
 })

@@ -43,8 +43,8 @@ export function Dialog({ title, text, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
-  dialog: { width: '100%', maxWidth: 420, flexShrink: 1, borderRadius: RADIUS.card, borderWidth: 1 },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  dialog: { width: '100%', maxWidth: 344, flexShrink: 1, borderRadius: RADIUS.card, borderWidth: 1 },
   content: { gap: SPACING.sm, padding: 20, paddingBottom: SPACING.sm },
   text: { marginBottom: SPACING.sm },
 })

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { DOUGH_BALL_ILLUSTRATION } from '../../style/illustrations'
 import { SPACING } from '../../style/tokens'
 import { AppText } from './AppText'
@@ -8,12 +9,13 @@ import { Button } from './Button'
 
 /** `imageScale` is the illustration's size as a fraction of the window height. */
 export function EmptyState({ title, text, actionLabel, onAction, imageScale = 0.24 }) {
+  const titleVariant = useIsNarrow() ? 'subtitle' : 'title'
   const imageSize = useWindowDimensions().height * imageScale
 
   return (
     <View style={styles.container}>
       <Image source={DOUGH_BALL_ILLUSTRATION} style={[styles.image, { width: imageSize, height: imageSize }]} />
-      <AppText role='heading' variant='title' align='center'>
+      <AppText role='heading' variant={titleVariant} align='center'>
         {title}
       </AppText>
       {text && (

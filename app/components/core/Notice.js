@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from './AppText'
@@ -8,9 +8,13 @@ import { Icon } from './Icon'
 import { TONES } from './tones'
 import { Touchable } from './Touchable'
 
+// The action moves to its own line rather than squeeze the message below this width.
+const MIN_MESSAGE_WIDTH = 170
+
 /** A message that has just become relevant, with an optional action. Screen readers announce it. */
 export function Notice({ tone = 'warning', icon = 'alert-circle-outline', title, text, actionLabel, onAction, style }) {
   const { fill, color } = TONES[tone]
+  const { fontScale } = useWindowDimensions()
   const announcement = title ?? text
 
   useEffect(() => {
@@ -19,7 +23,7 @@ export function Notice({ tone = 'warning', icon = 'alert-circle-outline', title,
 
   return (
     <Box fill={fill} style={[styles.notice, style]}>
-      <View style={[styles.message, !actionLabel && styles.fullWidthMessage]}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} color={color} size={20} />
         <View style={styles.text}>
           {title && (
@@ -47,14 +51,12 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderRadius: RADIUS.button },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: SPACING.md,
+    paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
-  fullWidthMessage: { paddingRight: SPACING.md },
   text: { flex: 1 },
-  action: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACING.md },
+  action: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACING.md, marginLeft: -SPACING.md },
 })

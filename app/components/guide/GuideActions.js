@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native'
 import { useFormatter } from '../../context/FormatterContext'
 import { useRootStore } from '../../context/StoreContext'
 import { getNextStep, hasNextPizza, isBakingPizzas } from '../../domain/bake'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { SPACING } from '../../style/tokens'
 import { Button } from '../core/Button'
+
+const MIN_WIDTH_FOR_TWO_BUTTONS = 280
 
 /** The footer of the current step. Its main button is primary only once the timer has nothing left to count. */
 export const CurrentStepActions = observer(function CurrentStepActions({ bake, guardPress, onFinish }) {
@@ -29,7 +32,7 @@ export const CurrentStepActions = observer(function CurrentStepActions({ bake, g
 
   const offersNextPizza = isBakingPizzas(bake) && hasNextPizza(bake) && timerStatus !== 'idle'
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         variant={offersNextPizza ? 'secondary' : mainVariant}
         label={t('guide.finish')}
@@ -44,7 +47,7 @@ export const CurrentStepActions = observer(function CurrentStepActions({ bake, g
           style={styles.button}
         />
       )}
-    </View>
+    </ButtonRow>
   )
 })
 
@@ -54,7 +57,7 @@ export function OtherStepActions({ bake, viewedIndex, guardPress, onViewCurrentS
   const { bakeStore } = useRootStore()
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       {viewedIndex < bake.currentStep && (
         <Button
           variant='secondary'
@@ -64,11 +67,16 @@ export function OtherStepActions({ bake, viewedIndex, guardPress, onViewCurrentS
         />
       )}
       <Button label={t('guide.viewCurrentStep')} onPress={() => guardPress(onViewCurrentStep)} style={styles.button} />
-    </View>
+    </ButtonRow>
   )
 }
 
+function ButtonRow({ children }) {
+  const flexDirection = useIsNarrow(MIN_WIDTH_FOR_TWO_BUTTONS) ? 'column' : 'row'
+  return <View style={[styles.row, { flexDirection }]}>{children}</View>
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 })

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import { useFormatter } from '../../context/FormatterContext'
 import { isFirstMixStep, isTimedStep } from '../../domain/steps'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { usePinnedLayout } from '../../hooks/usePinnedLayout'
 import { SPACING } from '../../style/tokens'
 import { AmountList } from '../bake/AmountList'
@@ -25,11 +26,13 @@ export function StepPage({ bake, step, guardPress }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { canPinPanel } = usePinnedLayout()
+  const isNarrow = useIsNarrow()
   const isMotionReduced = useReducedMotion()
   const scrollViewRef = useRef(null)
   const scrollToOffset = y => scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced })
   const getText = field => formatter.formatRecipeText(step, field, bake)
   const isCurrent = step.index === bake.currentStep
+  const image = <StepImage recipe={bake.recipe} step={step} />
   const timerCard = isCurrent && isTimedStep(step) && <TimerCard bake={bake} guardPress={guardPress} />
 
   return (
@@ -38,9 +41,9 @@ export function StepPage({ bake, step, guardPress }) {
         <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
           {isCurrent && <UndoNotice guardPress={guardPress} />}
           {isCurrent && <ReminderBanner />}
-          <StepImage recipe={bake.recipe} step={step} />
+          {canPinPanel && image}
           <Row align='baseline'>
-            <AppText role='heading' variant='headline'>
+            <AppText role='heading' variant={isNarrow ? 'title' : 'headline'}>
               {formatter.formatTitle(step)}
             </AppText>
             <AppText variant='caption' color='textMuted'>
@@ -64,6 +67,8 @@ export function StepPage({ bake, step, guardPress }) {
           {getText('troubleshootingText') && (
             <Troubleshooting text={getText('troubleshootingText')} onExpand={scrollToOffset} />
           )}
+          {/* On a short screen, the timer and the instruction come first. */}
+          {!canPinPanel && image}
         </ScrollView>
         <EdgeFade edge='bottom' height={SPACING.lg} />
       </View>

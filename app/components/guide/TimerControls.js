@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useRootStore } from '../../context/StoreContext'
 import { hasNextStep, isBakingPizzas } from '../../domain/bake'
 import { getExtensionOptionsMin } from '../../domain/timer'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { playTapHaptic } from '../../services/haptics'
 import { SPACING, TOUCH_TARGET_SIZE } from '../../style/tokens'
 import { Button } from '../core/Button'
@@ -51,8 +52,9 @@ export function TimerControls({ bake, timerStatus, guardPress }) {
   )
 }
 
-function TimerButton({ flexGrow = 1, ...buttonProps }) {
-  return <Button {...buttonProps} style={[styles.button, { flexGrow }]} />
+function TimerButton({ icon, flexGrow = 1, ...buttonProps }) {
+  const isNarrow = useIsNarrow()
+  return <Button {...buttonProps} icon={isNarrow ? null : icon} style={[styles.button, { flexGrow }]} />
 }
 
 const styles = StyleSheet.create({

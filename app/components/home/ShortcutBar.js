@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Box } from '../core/Box'
@@ -13,11 +14,12 @@ import { Touchable } from '../core/Touchable'
 export function ShortcutBar({ onHeightChange }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const paddingHorizontal = useIsNarrow() ? SPACING.lg : SPACING.xxl
 
   return (
     <View
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg) }]}
+      style={[styles.container, { paddingHorizontal, paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg) }]}
     >
       <Box fill='surfaceRaised' style={styles.bar}>
         <Shortcut screenName='Recipes' icon='book-open-page-variant-outline' label={t('recipes.title')} />
@@ -40,11 +42,11 @@ function Shortcut({ screenName, icon, label }) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.xxl, right: SPACING.xxl, bottom: 0 },
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
   shortcut: {
     flexGrow: 1,
-    minWidth: '33%',
+    minWidth: '28%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: SPACING.xs,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useFormatter } from '../../context/FormatterContext'
 import { useRootStore } from '../../context/StoreContext'
 import { scaleStepDurations } from '../../domain/schedule'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { DividedList } from '../core/DividedList'
@@ -18,6 +19,7 @@ import { ExpandableStep } from './ExpandableStep'
 export const RecipeOverview = observer(function RecipeOverview({ recipe }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
+  const titleVariant = useIsNarrow() ? 'title' : 'display'
   const { pizzaCount } = useRootStore().calculatorStore.settings
   const textContext = { recipe, inputs: { pizzaCount, ballWeightG: recipe.defaultBallWeight } }
   const getText = field => formatter.formatRecipeText(recipe, field, textContext)
@@ -26,7 +28,7 @@ export const RecipeOverview = observer(function RecipeOverview({ recipe }) {
     <>
       <View style={styles.introduction}>
         <Row>
-          <AppText role='heading' variant='display'>
+          <AppText role='heading' variant={titleVariant}>
             {formatter.formatTitle(recipe)}
           </AppText>
           <DifficultyTag difficulty={recipe.difficulty} />
