@@ -3,9 +3,8 @@ import { action, computed, makeObservable, observableRef } from 'mobx'
 import * as bakes from '../domain/bake'
 import { MINUTE_MS } from '../domain/duration'
 import { estimateReadyTimeMs } from '../domain/forecast'
-import { STORAGE_KEYS } from '../domain/storageFormat'
-import { isValidActiveBake, isValidTimer } from '../domain/storedValues'
 import * as timers from '../domain/timer'
+import { readActiveBake, writeActiveBake } from './activeBakeStorage'
 
 const KEEP_AWAKE_BELOW_SEC = 15 * 60
 const EMPTY_STATE = { bake: null, timer: null, undoState: null }
@@ -70,20 +69,15 @@ export class BakeStore {
 
   /** Requires a loaded `historyStore`. */
   async load() {
-    const [storedBake, storedTimer] = await Promise.all([
-      this.storage.read(STORAGE_KEYS.activeBake, isValidActiveBake),
-      this.storage.read(STORAGE_KEYS.timerState, isValidTimer),
-    ])
-    const bake = storedBake.value
+    const { bake, timer, isCorrupt } = await readActiveBake(this.storage)
+    if (!bake) return { isCorrupt }
 
     // A kill between two writes can leave a bake that is already in history, or the timer of another step.
-    if (bake && this.historyStore.hasBake(bake.id)) {
-      await this.autosaveStore.save(this)
-    } else if (bake) {
-      const isTimerCurrent = storedTimer.value && timers.isTimerOfCurrentStep(storedTimer.value, bake)
-      this.setState({ bake, timer: isTimerCurrent ? storedTimer.value : timers.createTimer(bake) })
-    }
-    return { isCorrupt: storedBake.isCorrupt || storedTimer.isCorrupt }
+    const hasEnded = this.historyStore.hasBake(bake.id)
+    const isTimerStale = timer !== null && !timers.isTimerOfCurrentStep(timer, bake)
+    if (!hasEnded) this.setState({ bake, timer: timer && !isTimerStale ? timer : timers.createTimer(bake) })
+    if (hasEnded || isTimerStale) await this.autosaveStore.save(this)
+    return { isCorrupt }
   }
 
   /** Does nothing while another bake is active. */
@@ -170,10 +164,7 @@ export class BakeStore {
   }
 
   writeState() {
-    return this.storage.writeInOrder([
-      [STORAGE_KEYS.activeBake, this.bake],
-      [STORAGE_KEYS.timerState, this.timer],
-    ])
+    return writeActiveBake(this.storage, this.bake, this.timer)
   }
 
   #canLeaveStep(stepIndex) {
