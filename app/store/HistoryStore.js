@@ -14,8 +14,9 @@ export class HistoryStore {
   loadStatus = 'partial'
   #enqueue = createLimiter(1)
 
-  constructor({ storage }) {
+  constructor({ storage, autosaveStore }) {
     this.storage = storage
+    this.autosaveStore = autosaveStore
     makeObservable(this, { keys: observableRef, bakes: observableRef, loadStatus: observable, setState: action })
   }
 
@@ -28,13 +29,15 @@ export class HistoryStore {
   }
 
   /** Reads the keys and the latest bake, so that a launch takes the same reads for any history length. */
-  load() {
-    return this.#enqueue(async () => {
+  async load() {
+    await this.#enqueue(async () => {
       const keys = sortNewestFirst((await this.storage.listKeys()).filter(key => key.startsWith(HISTORY_KEY_PREFIX)))
       // Home works without the latest bake, and `loadAll` reports the read error.
       const bakes = await this.#readBakes(keys.slice(0, 1)).catch(() => [])
       this.setState({ keys, bakes, loadStatus: bakes.length === keys.length ? 'complete' : 'partial' })
     })
+    // If the latest bake is corrupt, Home shows the one before it.
+    if (this.bakes.length === 0) await this.loadAll()
   }
 
   loadAll() {
@@ -50,7 +53,7 @@ export class HistoryStore {
 
   add(bake) {
     return this.#enqueue(async () => {
-      await this.storage.write(getHistoryKey(bake), bake)
+      await this.#writeBake(bake)
       this.setState({
         keys: sortNewestFirst([getHistoryKey(bake), ...this.keys]),
         bakes: [bake, ...this.bakes].sort((first, second) => (getHistoryKey(first) < getHistoryKey(second) ? 1 : -1)),
@@ -59,6 +62,8 @@ export class HistoryStore {
   }
 
   async remove(bake) {
+    // If the removal of `activeBake` has failed, only the history key keeps `bake` from becoming active again.
+    await this.autosaveStore.retryFailedSaves()
     await this.#enqueue(async () => {
       await this.storage.write(getHistoryKey(bake), null)
       const keys = this.keys.filter(key => key !== getHistoryKey(bake))
@@ -71,6 +76,16 @@ export class HistoryStore {
 
   setState(changes) {
     Object.assign(this, changes)
+  }
+
+  async #writeBake(bake) {
+    try {
+      await this.storage.write(getHistoryKey(bake), bake)
+    } catch (error) {
+      // iOS keeps a rejected value in memory and stores it with the next write, which would end or duplicate `bake`.
+      await this.storage.write(getHistoryKey(bake), null)
+      throw error
+    }
   }
 
   async #readBakes(keys) {

@@ -12,8 +12,8 @@ export class ReminderStore {
   permissionStatus = 'granted'
   isRequestingPermission = false
   hasSyncFailed = false
-  /** The ID of the reminder that this process scheduled last, or null. */
-  #scheduledId = null
+  /** The `{ notificationId, timer }` of the reminder that this process scheduled last, or null. */
+  #scheduledReminder = null
   #enqueue = createLimiter(1)
 
   constructor({ reminders, bakeStore, preferencesStore }) {
@@ -32,10 +32,11 @@ export class ReminderStore {
   /** Why the current timer may not ring on time: 'disabled', 'denied', 'failed', 'inexact', or null. */
   get deliveryProblem() {
     const { timer } = this.bakeStore
-    if (!timer || this.isRequestingPermission) return null
+    if (!timer) return null
     if (!this.preferencesStore.prefs.notificationsEnabled) return 'disabled'
     // Until a timer starts, the user may never have been asked.
-    if (this.permissionStatus === 'denied') return timer.state === 'idle' ? null : 'denied'
+    if (this.permissionStatus === 'denied')
+      return timer.state === 'idle' || this.isRequestingPermission ? null : 'denied'
     if (this.hasSyncFailed) return 'failed'
     return this.permissionStatus === 'inexact' ? 'inexact' : null
   }
@@ -49,6 +50,12 @@ export class ReminderStore {
         this.setState({ hasSyncFailed: true })
       }
     })
+  }
+
+  /** An open prompt keeps the app out of the foreground, so it has closed even if its promise never settles. */
+  async enterForeground() {
+    await this.syncReminder()
+    this.setState({ isRequestingPermission: false })
   }
 
   /** Shows the system prompt, if it is still available, once `pendingSave` has resolved. */
@@ -78,7 +85,7 @@ export class ReminderStore {
   /** Like `syncReminder`, but also removes reminders that this process has not scheduled. */
   resetReminders() {
     this.#enqueue(() => {
-      this.#scheduledId = null
+      this.#scheduledReminder = null
     })
     return this.syncReminder()
   }
@@ -94,23 +101,30 @@ export class ReminderStore {
     const isAllowed = this.preferencesStore.prefs.notificationsEnabled && this.permissionStatus !== 'denied'
     const plan = isAllowed && timer ? planReminder(bake, timer) : null
     // This timer's reminder is about to ring, or is late. Cancelling it now would silence it.
-    if (plan && timer.notificationId && isImminent(plan)) return
+    if (plan && this.#hasReminder(timer) && isImminent(plan)) return
 
     // A force-stop deletes Android's alarms without notice, so a pending reminder is always scheduled again.
     await this.#cancelReminder()
-    if (plan && Date.parse(plan.dueAt) > Date.now()) await this.#scheduleReminder(bake, plan)
-    await this.bakeStore.setNotificationId(timer, this.#scheduledId)
+    if (plan && Date.parse(plan.dueAt) > Date.now()) await this.#scheduleReminder(bake, timer, plan)
+    await this.bakeStore.setNotificationId(timer, this.#scheduledReminder?.notificationId ?? null)
+  }
+
+  // Only a running timer stores its `notificationId`.
+  #hasReminder(timer) {
+    return Boolean(timer.notificationId) || timer === this.#scheduledReminder?.timer
   }
 
   async #cancelReminder() {
-    await (this.#scheduledId ? this.reminders.cancel(this.#scheduledId) : this.reminders.cancelAll())
-    this.#scheduledId = null
+    if (this.#scheduledReminder) await this.reminders.cancel(this.#scheduledReminder.notificationId)
+    else await this.reminders.cancelAll()
+    this.#scheduledReminder = null
   }
 
-  async #scheduleReminder(bake, plan) {
+  async #scheduleReminder(bake, timer, plan) {
     const message = createReminderMessage(bake, plan)
     try {
-      this.#scheduledId = await this.reminders.schedule(bake.id, bake.currentStep, plan.dueAt, message)
+      const notificationId = await this.reminders.schedule(bake.id, bake.currentStep, plan.dueAt, message)
+      this.#scheduledReminder = { notificationId, timer }
     } catch (error) {
       if (!isImminent(plan)) throw error
     }

@@ -22,7 +22,7 @@ export class RootStore {
     const storage = new Storage()
     const autosaveStore = new AutosaveStore()
     const clockStore = new ClockStore()
-    const historyStore = new HistoryStore({ storage })
+    const historyStore = new HistoryStore({ storage, autosaveStore })
     const preferencesStore = new PreferencesStore({ storage, autosaveStore, generateId, regionTempUnit })
     const analytics = new Analytics({ storage, apiClient, getPrefs: () => preferencesStore.prefs })
 
@@ -61,19 +61,20 @@ export class RootStore {
       this.setState({ loadStatus: 'failed' })
       return
     }
-    this.analytics.flush()
+    // Corrupt preferences turn statistics off, so a flush would also delete the event queue.
+    if (!this.hasCorruptValue) this.analytics.flush()
     await this.reminderStore.syncReminder()
   }
 
   async enterForeground() {
     this.clockStore.setInForeground(true)
     await this.autosaveStore.retryFailedSaves()
-    await this.reminderStore.syncReminder()
+    await this.reminderStore.enterForeground()
   }
 
   async leaveForeground() {
     this.clockStore.setInForeground(false)
-    await this.calculatorStore.flushPendingSave()
+    await Promise.all([this.calculatorStore.flushPendingSave(), this.autosaveStore.retryFailedSaves()])
   }
 
   async setLanguage(language) {
@@ -118,10 +119,13 @@ export class RootStore {
     this.preferencesStore.reset()
     this.calculatorStore.reset()
     try {
-      await this.preferencesStore.writeState()
+      // The other keys are removed in any order, so a kill could otherwise leave the bake without its timer.
+      await this.bakeStore.writeState()
       await this.analytics.clear()
       await this.storage.removeAllExcept([STORAGE_KEYS.prefs, STORAGE_KEYS.catalogCache])
       await this.reminderStore.resetReminders()
+      // The only write comes last, because a full storage rejects it until the removals have freed space.
+      await this.preferencesStore.writeState()
     } finally {
       await this.load()
     }
