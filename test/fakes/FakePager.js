@@ -4,13 +4,22 @@ import { View } from 'react-native'
 /** Like react-native-pager-view, it fires `onPageSelected` on mount and after `setPage`. */
 export function FakePager({ ref, initialPage, onPageSelected, children }) {
   const [position, setPosition] = useState(initialPage)
+  const [wasAnimated, setWasAnimated] = useState(null)
   const emitPageSelected = useEffectEvent(() => onPageSelected({ nativeEvent: { position } }))
 
-  useImperativeHandle(ref, () => ({ setPage: setPosition, setPageWithoutAnimation: setPosition }))
+  function turnPage(pageIndex, isAnimated) {
+    setPosition(pageIndex)
+    setWasAnimated(isAnimated)
+  }
+
+  useImperativeHandle(ref, () => ({
+    setPage: pageIndex => turnPage(pageIndex, true),
+    setPageWithoutAnimation: pageIndex => turnPage(pageIndex, false),
+  }))
   useEffect(() => emitPageSelected(), [position])
 
   return (
-    <View testID='pager' onSwipe={setPosition}>
+    <View testID='pager' onSwipe={setPosition} wasAnimated={wasAnimated}>
       {children[position]}
     </View>
   )

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
-import { act, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import axios from 'axios'
-import { AppState } from 'react-native'
+import { AppState, BackHandler } from 'react-native'
 
 import { ApiClient } from '../../app/api/ApiClient'
 import { App } from '../../app/App'
@@ -10,13 +10,14 @@ import { FakePager } from '../fakes/FakePager'
 import { FakeReminders } from '../fakes/FakeReminders'
 import { FakeServer } from '../fakes/FakeServer'
 import { readAllEntries, replaceAllEntries } from './storedState'
-import { advanceTime } from './userActions'
+import { advanceTime, getHostElements } from './userActions'
 
 /** Runs the whole app. Storage, reminders and the server outlive each app instance. */
 export class TestDevice {
   reminders = new FakeReminders()
   server = new FakeServer()
   #appStateListeners = new Set()
+  #backButtonListeners = new Set()
 
   /** `storageEntries`, if given, replace the stored state first. */
   async launchApp(storageEntries) {
@@ -25,6 +26,10 @@ export class TestDevice {
     AppState.addEventListener.mockImplementation((_, listener) => {
       this.#appStateListeners.add(listener)
       return { remove: () => this.#appStateListeners.delete(listener) }
+    })
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+      this.#backButtonListeners.add(listener)
+      return { remove: () => this.#backButtonListeners.delete(listener) }
     })
 
     const apiClient = new ApiClient('https://api.panetto.test')
@@ -55,8 +60,30 @@ export class TestDevice {
     await advanceTime(0)
   }
 
+  /** Keeps the app in the background for `durationMs`, and returns it to the foreground. */
+  async suspendApp(durationMs) {
+    await this.setAppState('background')
+    await advanceTime(durationMs)
+    await this.setAppState('active')
+  }
+
+  /** Android's back button goes to an open Modal, else to the listeners, newest first, until one returns true. */
+  async pressBackButton() {
+    const [modal] = getHostElements('Modal')
+    if (modal) await fireEvent(modal, 'requestClose')
+    else await act(() => [...this.#backButtonListeners].reverse().some(listener => listener()))
+    await advanceTime(0)
+  }
+
   async tapReminder(reminder) {
     await act(() => this.reminders.tapReminder(reminder))
     await advanceTime(0)
   }
+}
+
+/** Launches the app on a new device with default settings, and returns that device. */
+export async function launchApp(storageEntries) {
+  const device = new TestDevice()
+  await device.launchApp(storageEntries)
+  return device
 }

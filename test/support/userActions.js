@@ -22,6 +22,10 @@ export async function pressControl(name, role) {
   jest.setSystemTime(currentTimeMs)
 }
 
+export async function pressControls(names) {
+  for (const name of names) await pressControl(name)
+}
+
 /** Types into a field and keeps the focus in it. */
 export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text)
@@ -50,4 +54,38 @@ export async function startBake(recipeTitle) {
   await openRecipe(recipeTitle)
   await pressControl('Calculate')
   await pressControl('Start bake with these amounts')
+}
+
+/** Returns the native elements of `type`, for those that have no role or label. */
+export function getHostElements(type) {
+  return screen.container.queryAll(element => element.type === type)
+}
+
+/** Moves a slider's thumb to `tick`, its value divided by its step, and keeps holding it. */
+export async function dragSlider(label, tick) {
+  await fireEvent(screen.getByLabelText(label), 'valueChange', tick)
+  await advanceTime(0)
+}
+
+export async function releaseSlider(label) {
+  await fireEvent(screen.getByLabelText(label), 'slidingComplete')
+  await advanceTime(0)
+}
+
+export async function pullToRefresh() {
+  const [scrollView] = screen.container.queryAll(element => element.props.refreshControl)
+  await act(() => {
+    scrollView.props.refreshControl.props.onRefresh()
+  })
+  await advanceTime(400)
+}
+
+/** Goes from a step in Guide to the list of all steps. */
+export function openStepList() {
+  return pressControls(['More options', 'Show all steps'])
+}
+
+/** Completes the download of the topmost image within `element`. */
+export function loadTopImage(element) {
+  return fireEvent(element.queryAll(({ props }) => props.source).at(-1), 'load', { nativeEvent: {} })
 }
