@@ -1,0 +1,43 @@
+import { seedActiveBake } from '../../../dev/seeds/seeds'
+import { launchApp } from '../../support/TestDevice'
+import { advanceTime, pressControl } from '../../support/userActions'
+import { STEP } from '../fixtures'
+
+let mockWakeLockCount = 0
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {
+    jest.requireActual('react').useEffect(() => {
+      mockWakeLockCount += 1
+      return () => {
+        mockWakeLockCount -= 1
+      }
+    }, [])
+  },
+}))
+
+it('keeps the screen awake on an untimed step', async () => {
+  await launchApp(seedActiveBake({ stepIndex: STEP.fold }))
+
+  expect(mockWakeLockCount).toBe(1)
+})
+
+it('keeps the screen awake once under 15 minutes are left', async () => {
+  await launchApp(seedActiveBake({ stepIndex: STEP.bulk, remainingSec: 15 * 60 }))
+  expect(mockWakeLockCount).toBe(0)
+
+  await advanceTime(1000)
+
+  expect(mockWakeLockCount).toBe(1)
+})
+
+it.each([
+  ['during a long rise', 'Next: First rise'],
+  ['outside Guide', 'Back'],
+])('lets the screen sleep %s', async (_, label) => {
+  await launchApp(seedActiveBake({ stepIndex: STEP.fold }))
+
+  await pressControl(label)
+
+  expect(mockWakeLockCount).toBe(0)
+})
