@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native'
+
+import { seedActiveBake } from '../../dev/seeds/seeds'
+import { failNextStorageCall, readStoredValue } from '../support/storedState'
+import { launchApp } from '../support/TestDevice'
+import { pressControl, pressControls } from '../support/userActions'
+import { STEP } from './fixtures'
+
+const FAILURE_MESSAGE = 'Your last change isn’t saved'
+
+describe.each([
+  ['a Calculator input', 'calcSettings', {}, ['Calculator'], ['More pizzas'], { pizzaCount: 5 }],
+  ['a step action', 'activeBake', seedActiveBake({}), [], ['Next: Rest'], { currentStep: 1 }],
+  [
+    'a timer action',
+    'timerState',
+    seedActiveBake({ stepIndex: STEP.rest, remainingSec: 60 }),
+    [],
+    ['Pause'],
+    { state: 'paused' },
+  ],
+  ['a preference', 'prefs', {}, ['Settings'], ['°F', 'radio'], { tempUnit: 'F' }],
+])('a failed write of %s', (_, key, storageEntries, labels, control, expectedValue) => {
+  beforeEach(async () => {
+    await launchApp(storageEntries)
+    await pressControls(labels)
+    failNextStorageCall('setItem', key)
+    await pressControl(...control)
+  })
+
+  it('is shown', () => {
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible()
+  })
+
+  it('is repeated by Retry, which clears the message', async () => {
+    await pressControl('Retry')
+
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull()
+    expect(await readStoredValue(key)).toMatchObject(expectedValue)
+  })
+})
