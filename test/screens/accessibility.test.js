@@ -1,0 +1,74 @@
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
+
+import { seedActiveBake } from '../../dev/seeds/seeds'
+import { launchApp } from '../support/TestDevice'
+import { advanceTime, pressControls } from '../support/userActions'
+import { STEP } from './fixtures'
+import { OVERLAYS, SCREENS } from './scenes'
+
+const MIN_TARGET_SIZE = 48
+const CONTROL_ROLES = ['button', 'radio', 'switch']
+
+// These get their role from the platform, and their width from their container.
+const INPUT_TYPES = ['TextInput', 'RNCSlider']
+
+function listControls() {
+  return screen.container
+    .queryAll(({ type, props }) => INPUT_TYPES.includes(type) || (props.onClick && props.accessible))
+    .filter(element => !isHiddenFromAccessibility(element))
+    .map(element => {
+      const { type, props } = element
+      const { minHeight, minWidth } = StyleSheet.flatten(props.style)
+      return {
+        isInput: INPUT_TYPES.includes(type),
+        label: props['aria-label'] ?? props.accessibilityLabel,
+        role: props.role ?? props.accessibilityRole,
+        minHeight: type === 'RNCSlider' ? getSliderHeight(element) : minHeight,
+        minWidth: convertToPoints(minWidth),
+      }
+    })
+}
+
+/**
+ * The slider library applies `style` to a wrapper that takes no touches. The native view inside is 40 pt high on iOS.
+ * On Android it has no height, and fills the wrapper only if that is a row.
+ */
+function getSliderHeight(slider) {
+  const { flexDirection, height, transform = [] } = StyleSheet.flatten(slider.parent.props.style)
+  const { scale = 1 } = Object.assign({}, ...transform)
+  const stretchedHeight = flexDirection === 'row' ? height : 0
+  return (StyleSheet.flatten(slider.props.style).height ?? stretchedHeight) * scale
+}
+
+/** A percentage refers to 256 pt, the narrowest container on a 320 pt phone. */
+function convertToPoints(width) {
+  return typeof width === 'string' ? (parseFloat(width) / 100) * 256 : width
+}
+
+function isAccessible({ isInput, label, role, minHeight, minWidth }) {
+  return (
+    label && minHeight >= MIN_TARGET_SIZE && (isInput || (CONTROL_ROLES.includes(role) && minWidth >= MIN_TARGET_SIZE))
+  )
+}
+
+it.each([...SCREENS, ...OVERLAYS])(
+  'gives every control of %s a role, a label and 48 pt',
+  async (_, storageEntries, labels) => {
+    await launchApp(storageEntries)
+    await pressControls(labels)
+
+    const controls = listControls()
+
+    expect(controls).not.toEqual([])
+    expect(controls.filter(control => !isAccessible(control))).toEqual([])
+  },
+)
+
+it('changes the label of a countdown only once a minute', async () => {
+  await launchApp(seedActiveBake({ stepIndex: STEP.rest, remainingSec: 600 }))
+
+  await advanceTime(59_000)
+
+  expect(screen.getByRole('timer', { name: '10 min left' })).toHaveTextContent('9:01')
+})

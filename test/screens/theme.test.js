@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native'
+import { useColorScheme } from 'react-native'
+
+import { launchApp } from '../support/TestDevice'
+import { HOME_HINT } from './fixtures'
+import { getButton } from './queries'
+
+it.each([
+  ['light', '#292521', '#AD4A29'],
+  ['dark', '#F3EFE6', '#E8906F'],
+])('follows the phone’s %s theme', async (colorScheme, expectedTextColor, expectedButtonColor) => {
+  useColorScheme.mockReturnValue(colorScheme)
+
+  await launchApp()
+
+  expect(screen.getByText(HOME_HINT)).toHaveStyle({ color: expectedTextColor })
+  expect(getButton('Start a bake')).toHaveStyle({ backgroundColor: expectedButtonColor })
+})
