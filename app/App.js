@@ -1,4 +1,4 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
-import { createPersistOptions, createQueryClient } from './catalog/catalogCache'
+import { createQueryClient } from './api/queryClient'
 import { SvgIcon } from './components/core/SvgIcon'
 import { FormatterProvider } from './context/FormatterContext'
 import { PagerContext } from './context/PagerContext'
@@ -44,7 +44,7 @@ export function App({ reminders, apiClient, generateId, Pager }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreContext value={rootStore}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={createPersistOptions(rootStore.storage)}>
+          <QueryClientProvider client={queryClient}>
             <PagerContext value={{ Pager }}>
               <FormatterProvider>
                 <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -55,7 +55,7 @@ export function App({ reminders, apiClient, generateId, Pager }) {
                 </PaperProvider>
               </FormatterProvider>
             </PagerContext>
-          </PersistQueryClientProvider>
+          </QueryClientProvider>
         </StoreContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

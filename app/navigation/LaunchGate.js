@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
@@ -6,7 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 
 import { useRootStore } from '../context/StoreContext'
-import { useCatalogQuery } from '../hooks/useCatalog'
+import { useCachedCatalogQuery, useCatalogQuery } from '../hooks/useCatalog'
 import { ErrorScreen } from '../screens/ErrorScreen'
 import { FONT_FILES } from '../style/fonts'
 
@@ -15,15 +14,15 @@ export const LaunchGate = observer(function LaunchGate({ children }) {
   const { t } = useTranslation()
   const rootStore = useRootStore()
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES)
-  const isRestoringCatalog = useIsRestoring()
+  const { isPending: isReadingCatalog } = useCachedCatalogQuery()
   // Starts the launch's catalog request. Nothing waits for it.
-  useCatalogQuery({ refetchOnMount: 'always', notifyOnChangeProps: [] })
+  useCatalogQuery()
 
   useEffect(() => {
     rootStore.load()
   }, [rootStore])
 
-  if (rootStore.loadStatus === 'loading' || isRestoringCatalog || !(areFontsLoaded || fontError)) return null
+  if (rootStore.loadStatus === 'loading' || isReadingCatalog || !(areFontsLoaded || fontError)) return null
   if (rootStore.loadStatus === 'failed') {
     return (
       <ErrorScreen

@@ -1,64 +1,42 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client'
-
-import { createPersistOptions, createQueryClient } from '../../app/catalog/catalogCache'
+import { readCachedCatalog, writeCachedCatalog } from '../../app/catalog/catalogCache'
 import { Storage } from '../../app/services/storage'
-import { MINIMAL_RECIPE } from '../support/domainFixtures'
+import catalog from '../../dev/fakeServer/catalog.json'
+import { StorageFaults } from '../support/StorageFaults'
 
-const CATALOG = { version: 3, recipes: [MINIMAL_RECIPE] }
-const QUERY_KEY = ['catalog']
+let storageFaults
 
-const fetchWhileOffline = () => Promise.reject(new Error('Network Error'))
-
-function createCache() {
-  return { queryClient: createQueryClient(), ...createPersistOptions(new Storage()) }
-}
-
-async function fetchAndPersist(cache, queryFn) {
-  await cache.queryClient.prefetchQuery({ queryKey: QUERY_KEY, queryFn })
-  await persistQueryClientSave(cache)
-}
-
-async function restoreCatalog() {
-  const cache = createCache()
-  await persistQueryClientRestore(cache)
-  return cache.queryClient.getQueryData(QUERY_KEY)
-}
-
-let cache
-
-beforeEach(async () => {
-  cache = createCache()
-  await fetchAndPersist(cache, () => CATALOG)
+beforeEach(() => {
+  storageFaults = new StorageFaults()
 })
 
-it('restores the catalog 30 days later', async () => {
-  jest.setSystemTime(Date.now() + 30 * 86_400_000)
+it('reads the catalog that an earlier launch has written', async () => {
+  await writeCachedCatalog(new Storage(), catalog)
 
-  expect(await restoreCatalog()).toEqual(CATALOG)
+  expect(await readCachedCatalog(new Storage())).toEqual(catalog)
 })
 
-it('keeps the catalog after a failed refetch', async () => {
-  await fetchAndPersist(cache, fetchWhileOffline)
-
-  expect(await restoreCatalog()).toEqual(CATALOG)
+it('reads null if nothing is cached', async () => {
+  expect(await readCachedCatalog(new Storage())).toBeNull()
 })
 
-it('does not overwrite a catalog that was not restored with an empty snapshot', async () => {
-  await fetchAndPersist(createCache(), fetchWhileOffline)
+it('reads null if a cached recipe is corrupt', async () => {
+  await writeCachedCatalog(new Storage(), { ...catalog, recipes: [...catalog.recipes, { id: 'corrupt' }] })
 
-  expect(await restoreCatalog()).toEqual(CATALOG)
+  expect(await readCachedCatalog(new Storage())).toBeNull()
 })
 
-it('keeps the catalog when React Query requests its removal', async () => {
-  await cache.persister.removeClient()
+it('reads null if storage rejects the read', async () => {
+  await writeCachedCatalog(new Storage(), catalog)
+  storageFaults.unreadableKeyPattern = /catalogCache/
 
-  expect(await restoreCatalog()).toEqual(CATALOG)
+  expect(await readCachedCatalog(new Storage())).toBeNull()
 })
 
-it('does not restore a catalog with a corrupt recipe', async () => {
-  const text = await AsyncStorage.getItem('catalogCache')
-  await AsyncStorage.setItem('catalogCache', text.replace('"steps"', '"corrupt"'))
+it('keeps the previous catalog if storage rejects the write', async () => {
+  await writeCachedCatalog(new Storage(), catalog)
+  storageFaults.isFull = true
 
-  expect(await restoreCatalog()).toBeUndefined()
+  await writeCachedCatalog(new Storage(), { ...catalog, version: 4 })
+
+  expect(await readCachedCatalog(new Storage())).toMatchObject({ version: 3 })
 })

@@ -68,7 +68,7 @@ it('lists the cached recipes while offline', async () => {
 
 it.each([
   ['truncated JSON', ENTRIES.catalogCache.slice(0, 200)],
-  ['of a wrong shape', '{"schemaVersion":1,"clientState":{"queries":[{}]}}'],
+  ['of a wrong shape', '{"schemaVersion":1,"version":3,"recipes":[{}]}'],
   ['of an unknown schemaVersion', JSON.stringify({ ...storedValues.catalogCache, schemaVersion: 2 })],
 ])('lists the bundled recipes and keeps a catalog cache that is %s', async (_, catalogCache) => {
   await launchAndOpen('Recipes', { ...ENTRIES, catalogCache })

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { useCatalogQuery } from '../../hooks/useCatalog'
+import { useCatalogQuery, useDownloadedCatalog } from '../../hooks/useCatalog'
 import { SPACING } from '../../style/tokens'
 import { Notice } from '../core/Notice'
 
 /** Reports a failed download if none has ever succeeded, or if the user has asked for a refresh. */
 export function CatalogNotice({ hasRequestedRefresh }) {
   const { t } = useTranslation()
-  const { data, isError, errorUpdateCount, isFetching, refetch } = useCatalogQuery()
-  const hasNeverLoaded = data === undefined && errorUpdateCount > 0
+  const { isError, errorUpdateCount, isFetching, refetch } = useCatalogQuery()
+  const hasNeverLoaded = useDownloadedCatalog() === undefined && errorUpdateCount > 0
   if (!hasNeverLoaded && !(hasRequestedRefresh && isError)) return null
 
   return (
