@@ -35,8 +35,8 @@ export class ReminderStore {
     if (!timer) return null
     if (!this.preferencesStore.prefs.notificationsEnabled) return 'disabled'
     // Until a timer starts, the user may never have been asked.
-    if (this.permissionStatus === 'denied')
-      return timer.state === 'idle' || this.isRequestingPermission ? null : 'denied'
+    const hasAnsweredPrompt = timer.state !== 'idle' && !this.isRequestingPermission
+    if (this.permissionStatus === 'denied') return hasAnsweredPrompt ? 'denied' : null
     if (this.hasSyncFailed) return 'failed'
     return this.permissionStatus === 'inexact' ? 'inexact' : null
   }

@@ -10,6 +10,10 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../style/tokens'
 import { FieldRow } from './FieldRow'
 import { NumberInput } from './NumberInput'
 
+// The library fixes the native slider's height on iOS, so it is scaled up to the minimum touch target.
+const NATIVE_HEIGHT = 40
+const SCALE = TOUCH_TARGET_SIZE / NATIVE_HEIGHT
+
 export function SliderField({ field }) {
   return (
     <View style={styles.container}>
@@ -45,7 +49,7 @@ const FieldSlider = observer(function FieldSlider({ field }) {
       value={convertToTick(field.value)}
       onValueChange={handleValueChange}
       onSlidingComplete={() => calculatorStore.flushPendingSave()}
-      thumbSize={24}
+      thumbSize={20}
       thumbTintColor={colors.accent}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.divider}
@@ -55,6 +59,13 @@ const FieldSlider = observer(function FieldSlider({ field }) {
 })
 
 const styles = StyleSheet.create({
-  container: { marginBottom: -SPACING.sm },
-  slider: { height: TOUCH_TARGET_SIZE, marginTop: -SPACING.xs },
+  container: { gap: SPACING.xs, marginBottom: -SPACING.xs },
+  slider: {
+    // In a row, Android's native slider stretches to the full height.
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: `${100 / SCALE}%`,
+    height: NATIVE_HEIGHT,
+    transform: [{ scale: SCALE }],
+  },
 })

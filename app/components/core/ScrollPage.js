@@ -1,7 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible'
 import { usePinnedLayout } from '../../hooks/usePinnedLayout'
 import { SPACING } from '../../style/tokens'
 import { Footer } from './Footer'
@@ -12,8 +11,7 @@ import { Footer } from './Footer'
  */
 export function ScrollPage({ leading, footer, contentStyle, children, ...scrollViewProps }) {
   const insets = useSafeAreaInsets()
-  const isKeyboardVisible = useIsKeyboardVisible()
-  const isFooterPinned = usePinnedLayout().canPinFooter && !isKeyboardVisible
+  const { canPinFooter } = usePinnedLayout()
   const footerElement = footer && <Footer>{footer}</Footer>
 
   return (
@@ -24,9 +22,9 @@ export function ScrollPage({ leading, footer, contentStyle, children, ...scrollV
         <View style={[styles.content, !footer && { paddingBottom: insets.bottom + SPACING.lg }, contentStyle]}>
           {children}
         </View>
-        {!isFooterPinned && footerElement}
+        {!canPinFooter && footerElement}
       </ScrollView>
-      {isFooterPinned && footerElement}
+      {canPinFooter && footerElement}
     </KeyboardAvoidingView>
   )
 }

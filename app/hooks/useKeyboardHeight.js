@@ -6,6 +6,7 @@ function subscribeToKeyboard(listener) {
   return () => subscriptions.forEach(subscription => subscription.remove())
 }
 
-export function useIsKeyboardVisible() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible())
+/** Returns 0 while the keyboard is closed. */
+export function useKeyboardHeight() {
+  return useSyncExternalStore(subscribeToKeyboard, () => (Keyboard.isVisible() ? Keyboard.metrics().height : 0))
 }
