@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
 import { STEP } from '../screens/fixtures'
 import { getButton, getHeading } from '../screens/queries'
-import { failNextStorageCall, readAllEntries, replaceAllEntries } from '../support/storedState'
+import { readAllEntries, replaceAllEntries } from '../support/storedState'
 import { launchApp, TestDevice } from '../support/TestDevice'
 import { advanceTime, pressControl, pressControls } from '../support/userActions'
 
@@ -54,7 +54,7 @@ describe.each(['prefs', 'calcSettings', 'activeBake', 'timerState'])('after a fa
   beforeEach(async () => {
     device = new TestDevice()
     device.server.networkState = 'offline'
-    failNextStorageCall('getItem', key)
+    device.storageFaults.unreadableKeyPattern = new RegExp(key)
     await device.launchApp(storageEntries)
   })
 
@@ -66,6 +66,8 @@ describe.each(['prefs', 'calcSettings', 'activeBake', 'timerState'])('after a fa
   })
 
   it('opens the bake on retry', async () => {
+    device.storageFaults.reset()
+
     await pressControl('Try again')
 
     expect(screen.getByRole('timer')).toHaveTextContent('10:00')

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { failNextStorageCall, readStoredValue } from '../support/storedState'
+import { readStoredValue } from '../support/storedState'
 import { launchApp } from '../support/TestDevice'
 import { pressControl, pressControls } from '../support/userActions'
 import { STEP } from './fixtures'
@@ -21,10 +21,12 @@ describe.each([
   ],
   ['a preference', 'prefs', {}, ['Settings'], ['°F', 'radio'], { tempUnit: 'F' }],
 ])('a failed write of %s', (_, key, storageEntries, labels, control, expectedValue) => {
+  let device
+
   beforeEach(async () => {
-    await launchApp(storageEntries)
+    device = await launchApp(storageEntries)
     await pressControls(labels)
-    failNextStorageCall('setItem', key)
+    device.storageFaults.isFull = true
     await pressControl(...control)
   })
 
@@ -33,6 +35,8 @@ describe.each([
   })
 
   it('is repeated by Retry, which clears the message', async () => {
+    device.storageFaults.reset()
+
     await pressControl('Retry')
 
     expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull()

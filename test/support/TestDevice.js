@@ -9,6 +9,7 @@ import { App } from '../../app/App'
 import { FakePager } from '../fakes/FakePager'
 import { FakeReminders } from '../fakes/FakeReminders'
 import { FakeServer } from '../fakes/FakeServer'
+import { StorageFaults } from './StorageFaults'
 import { readAllEntries, replaceAllEntries } from './storedState'
 import { advanceTime, getHostElements } from './userActions'
 
@@ -16,6 +17,7 @@ import { advanceTime, getHostElements } from './userActions'
 export class TestDevice {
   reminders = new FakeReminders()
   server = new FakeServer()
+  storageFaults = new StorageFaults()
   #appStateListeners = new Set()
   #backButtonListeners = new Set()
 

@@ -14,15 +14,3 @@ export async function replaceAllEntries(entries) {
 export async function readStoredValue(key) {
   return JSON.parse(await AsyncStorage.getItem(key))
 }
-
-/** Makes the next `getItem`, `setItem` or `removeItem` of a key that starts with `keyPrefix` reject. */
-export function failNextStorageCall(methodName, keyPrefix) {
-  const method = AsyncStorage[methodName]
-  const implementation = method.getMockImplementation()
-
-  method.mockImplementation(async (key, ...parameters) => {
-    if (!key.startsWith(keyPrefix)) return implementation(key, ...parameters)
-    method.mockImplementation(implementation)
-    throw new Error(`${methodName} failed for key ${key}`)
-  })
-}

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native'
 
-import { failNextStorageCall } from '../../support/storedState'
 import { pressControl, typeText } from '../../support/userActions'
 import { STEP } from '../fixtures'
 import { getButton, getHeading, queryButton } from '../queries'
@@ -59,7 +58,7 @@ describe('finishing', () => {
     })
 
     it('reports a failed save and keeps the draft', async () => {
-      failNextStorageCall('setItem', 'bake:')
+      device.storageFaults.isFull = true
 
       await pressControl('Save bake')
 

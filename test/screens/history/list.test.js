@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { seedHistory } from '../../../dev/seeds/seeds'
-import { failNextStorageCall } from '../../support/storedState'
 import { launchApp } from '../../support/TestDevice'
 import { pressControl } from '../../support/userActions'
 import { getButton, getHeading, listButtonLabels, queryButton } from '../queries'
@@ -82,7 +81,7 @@ describe('deleting', () => {
   })
 
   it('reports a storage failure and keeps the bake', async () => {
-    failNextStorageCall('removeItem', 'bake:')
+    device.storageFaults.unwritableKeyPattern = /^bake:/
 
     await pressControl('Delete bake')
 

@@ -4,7 +4,6 @@ import bundledCatalog from '../../../app/catalog/generated/bundledCatalog.json'
 import fakeCatalog from '../../../dev/fakeServer/catalog.json'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
 import { setLocalization } from '../../fakes/fakeLocalization'
-import { failNextStorageCall } from '../../support/storedState'
 import { TestDevice } from '../../support/TestDevice'
 import { advanceTime, openRecipe, pressControl, pullToRefresh, startBake } from '../../support/userActions'
 import { DAY_MS } from '../fixtures'
@@ -53,12 +52,10 @@ describe('cached copy', () => {
   })
 
   it('survives a launch that fails to read it', async () => {
-    // React Query logs a failed restore outside production.
-    console.error.mockImplementationOnce(() => {})
-    console.warn.mockImplementationOnce(() => {})
     device.server.networkState = 'offline'
-    failNextStorageCall('getItem', 'catalogCache')
+    device.storageFaults.unreadableKeyPattern = /catalogCache/
     await device.restartApp()
+    device.storageFaults.reset()
 
     await device.restartApp()
     await pressControl('Recipes')
