@@ -1,27 +1,27 @@
-import { DarkTheme, DefaultTheme } from '@react-navigation/native'
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+import { DefaultTheme as NavigationTheme } from '@react-navigation/native'
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper, because its Babel plugin does not map them.
+import { DefaultTheme as PaperTheme } from 'react-native-paper'
 
 import { PALETTES } from './tokens'
 
-function createThemes(palette, paperBase, navigationBase) {
-  const { background, divider, primary, surface, text, textMuted } = palette
+function createThemes(colorScheme) {
+  const palette = PALETTES[colorScheme]
+  const { background, divider, primary, surface, text } = palette
+  const dark = colorScheme === 'dark'
+
   return {
     paper: {
-      ...paperBase,
-      colors: {
-        ...paperBase.colors,
-        ...palette,
-        onSurface: text,
-        onSurfaceVariant: textMuted,
-        outlineVariant: divider,
-      },
+      ...PaperTheme,
+      dark,
+      colors: { ...PaperTheme.colors, ...palette, onSurface: text, outlineVariant: divider },
     },
     navigation: {
-      ...navigationBase,
+      ...NavigationTheme,
+      dark,
       colors: { background, primary, text, card: surface, border: divider, notification: primary },
     },
   }
 }
 
-export const LIGHT_THEMES = createThemes(PALETTES.light, MD3LightTheme, DefaultTheme)
-export const DARK_THEMES = createThemes(PALETTES.dark, MD3DarkTheme, DarkTheme)
+export const LIGHT_THEMES = createThemes('light')
+export const DARK_THEMES = createThemes('dark')
