@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { memo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -22,7 +22,7 @@ import { Troubleshooting } from './Troubleshooting'
 import { UndoNotice } from './UndoNotice'
 import { YeastDilution } from './YeastDilution'
 
-export function StepPage({ bake, step, guardPress }) {
+export const StepPage = memo(function StepPage({ bake, step, guardPress }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { canPinPanel } = usePinnedLayout()
@@ -75,7 +75,7 @@ export function StepPage({ bake, step, guardPress }) {
       {canPinPanel && timerCard && <View style={styles.pinnedTimer}>{timerCard}</View>}
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   scrollArea: { flex: 1 },

@@ -9,6 +9,8 @@ import { SwipeableBakeRow } from './SwipeableBakeRow'
 
 // By default FlashList holds its scroll position when a row is prepended, which would hide the newest bake.
 const SCROLL_ANCHORING = { disabled: true }
+// A swipeable row is expensive to mount, so only about one is drawn beyond each edge of the screen.
+const DRAW_DISTANCE = 120
 
 /** `bakes` is sorted newest first. The first bake of each month carries that month's heading. */
 export function BakeList({ bakes, onDelete }) {
@@ -19,6 +21,7 @@ export function BakeList({ bakes, onDelete }) {
   return (
     <FlashList
       data={bakes}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={bake => bake.id}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingTop: SPACING.sm, paddingBottom: insets.bottom + SPACING.sm }}

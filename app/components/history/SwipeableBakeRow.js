@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list'
-import { useLayoutEffect, useRef } from 'react'
+import { memo, useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -10,7 +10,7 @@ import { Icon } from '../core/Icon'
 import { Touchable } from '../core/Touchable'
 import { BakeRow } from './BakeRow'
 
-export function SwipeableBakeRow({ bake, onDelete }) {
+export const SwipeableBakeRow = memo(function SwipeableBakeRow({ bake, onDelete }) {
   const { t } = useTranslation()
   const swipeableRef = useRef(null)
   const [isOpen, setIsOpen] = useRecyclingState(false, [bake.id])
@@ -52,7 +52,7 @@ export function SwipeableBakeRow({ bake, onDelete }) {
       />
     </Swipeable>
   )
-}
+})
 
 const styles = StyleSheet.create({
   container: { marginBottom: 10 },
