@@ -1,10 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import fakeCatalog from '../../dev/fakeServer/catalog.json'
 import { seedActiveBake } from '../../dev/seeds/seeds'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton, getHeading } from '../support/queries'
 import { readStoredValue } from '../support/storedState'
 import { TestDevice } from '../support/TestDevice'
-import { advanceTime, enterText, openRecipe, pressControl, startBake } from '../support/userActions'
+import {
+  advanceTime,
+  enterText,
+  openRecipe,
+  pressControl,
+  requestBakeDeletion,
+  startBake,
+} from '../support/userActions'
 
 let device
 
@@ -30,14 +39,14 @@ describe('1. fresh install, offline', () => {
     await pressControl('Recipes')
 
     expect(screen.getByText('Recipes need one connection to download')).toBeVisible()
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible()
+    expect(getButton('Retry')).toBeVisible()
   })
 
   it('calculates in generic mode', async () => {
     await pressControl('Calculator')
     await pressControl('More pizzas')
 
-    expect(screen.getByRole('heading', { name: 'Basic dough' })).toBeVisible()
+    expect(getHeading('Basic dough')).toBeVisible()
     expect(screen.getByLabelText('Flour: 744 g')).toBeVisible()
   })
 })
@@ -108,12 +117,12 @@ describe('5. persistence', () => {
 
 describe('6. active bake on a 30-minute step', () => {
   it('reopens on the same step with 20 minutes left after being killed for 10', async () => {
-    await device.launchApp(seedActiveBake({ stepIndex: 3 }))
+    await device.launchApp(seedActiveBake({ stepIndex: STEP.rest }))
     await pressControl('Start timer')
 
     await device.restartApp({ downtimeMs: 10 * 60_000 })
 
-    expect(screen.getByRole('heading', { name: 'Rest' })).toBeVisible()
+    expect(getHeading('Rest')).toBeVisible()
     expect(screen.getByText('Step 4 of 12')).toBeVisible()
     expect(screen.getByRole('timer')).toHaveTextContent('20:00')
   })
@@ -146,7 +155,7 @@ describe('7. reminder', () => {
     await device.setAppState('active')
     await device.tapReminder(device.reminders.deliveredReminders[0])
 
-    expect(screen.getByRole('heading', { name: 'Rest' })).toBeVisible()
+    expect(getHeading('Rest')).toBeVisible()
     expect(screen.getByText('Ready to fold')).toBeVisible()
   })
 })
@@ -184,14 +193,14 @@ describe('10. active bake', () => {
 
     await startBake('Napoletana')
 
-    expect(screen.getByRole('button', { name: 'Resume Same Day' })).toBeVisible()
-    expect(screen.getByRole('button', { name: 'Abandon and start new' })).toBeVisible()
+    expect(getButton('Resume Same Day')).toBeVisible()
+    expect(getButton('Abandon and start new')).toBeVisible()
   })
 })
 
 describe('11. finishing a bake', () => {
   beforeEach(async () => {
-    await device.launchApp(seedActiveBake({ stepIndex: 11 }))
+    await device.launchApp(seedActiveBake({ stepIndex: STEP.bake }))
     await pressControl('Finish bake')
     await pressControl('4 stars', 'radio')
     await pressControl('Save bake')
@@ -205,9 +214,7 @@ describe('11. finishing a bake', () => {
   })
 
   it('empties History when the bake is deleted', async () => {
-    const row = screen.getByRole('button', { name: /^Napoletana/ })
-
-    await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
+    await requestBakeDeletion(/^Napoletana,/)
     await pressControl('Delete bake')
 
     expect(screen.getByText('No bakes yet.')).toBeVisible()

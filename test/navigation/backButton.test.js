@@ -1,8 +1,8 @@
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { getButton, listButtonLabels } from '../screens/queries'
-import { OVERLAYS } from '../screens/scenes'
+import { launchApp } from '../support/launch'
+import { getButton, listButtonLabels } from '../support/queries'
+import { OVERLAYS } from '../support/scenes'
 import { readAllEntries } from '../support/storedState'
-import { launchApp } from '../support/TestDevice'
 import { pressControl, pressControls, startBake } from '../support/userActions'
 
 it.each(OVERLAYS)('closes %s and stays on its screen', async (_, storageEntries, labels) => {

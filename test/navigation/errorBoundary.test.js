@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { MINUTE_MS, STEP } from '../screens/fixtures'
-import { getButton, getHeading } from '../screens/queries'
-import { launchApp } from '../support/TestDevice'
+import { MINUTE_MS } from '../support/durations'
+import { launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton, getHeading } from '../support/queries'
 import { pressControl } from '../support/userActions'
 
 // Guide calls this hook while rendering, so a throwing mock is a render error in Guide alone.

@@ -3,10 +3,11 @@ import { screen } from '@testing-library/react-native'
 import * as SplashScreen from 'expo-splash-screen'
 
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
-import { STEP } from '../screens/fixtures'
-import { getButton, getHeading } from '../screens/queries'
+import { launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton, getHeading } from '../support/queries'
 import { readAllEntries, replaceAllEntries } from '../support/storedState'
-import { launchApp, TestDevice } from '../support/TestDevice'
+import { TestDevice } from '../support/TestDevice'
 import { advanceTime, pressControl, pressControls } from '../support/userActions'
 
 it('keeps the splash screen, and renders no screen, until the stored state has loaded', async () => {

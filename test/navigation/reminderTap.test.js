@@ -1,13 +1,14 @@
-import { MINUTE_MS, STEP } from '../screens/fixtures'
-import { startTimer } from '../screens/guide/startTimer'
-import { getButton, getHeading } from '../screens/queries'
+import { MINUTE_MS } from '../support/durations'
+import { launchAndStartTimer } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton, getHeading } from '../support/queries'
 import { pressControl, pressControls, swipeToStep } from '../support/userActions'
 
 let device
 let reminder
 
 beforeEach(async () => {
-  device = await startTimer(STEP.rest)
+  device = await launchAndStartTimer(STEP.rest)
   await device.suspendApp(30 * MINUTE_MS)
   reminder = device.reminders.deliveredReminders[0]
 })

@@ -1,6 +1,7 @@
 import { seedLongHistory } from '../../dev/seeds/seeds'
-import { getHeading, listButtonLabels } from '../screens/queries'
-import { launchApp, TestDevice } from '../support/TestDevice'
+import { launchApp } from '../support/launch'
+import { getHeading, listButtonLabels } from '../support/queries'
+import { TestDevice } from '../support/TestDevice'
 import { pressControl } from '../support/userActions'
 import { countReads } from './storageCalls'
 

@@ -1,4 +1,4 @@
-import { openCalculator } from '../screens/calculator/openCalculator'
+import { launchAndOpenCalculator } from '../support/launch'
 import { readStoredValue } from '../support/storedState'
 import { advanceTime, dragSlider, releaseSlider } from '../support/userActions'
 import { recordRenders } from './recordRenders'
@@ -17,7 +17,7 @@ async function dragHydration100Times() {
 }
 
 beforeEach(async () => {
-  await openCalculator()
+  await launchAndOpenCalculator()
   jest.clearAllMocks()
 })
 

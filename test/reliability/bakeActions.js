@@ -1,24 +1,11 @@
 import { constant, constantFrom, integer, oneof } from 'fast-check'
 
-import { normalizeRecipe } from '../../app/catalog/normalizeRecipe'
-import { createDefaultSettings } from '../../app/domain/calcSettings'
-import fakeCatalog from '../../dev/fakeServer/catalog.json'
+import { createRecipeWithSteps, REFERENCE_SETTINGS } from '../support/domainFixtures'
 import { FINAL_STEP_INDEX, PIZZA_COUNT } from './BakeModel'
 
 // Short, so that random sequences reach its end. A rise time of 2 h scales the bulk step to 70 min.
-const RECIPE = normalizeRecipe({
-  ...fakeCatalog.recipes[0],
-  steps: [
-    { kind: 'mix', durationMin: null },
-    { kind: 'rest', durationMin: 30 },
-    { kind: 'fold', durationMin: null },
-    { kind: 'bulk', durationMin: 600 },
-    { kind: 'bake', durationMin: 20 },
-    { kind: 'stretch', durationMin: null },
-    { kind: 'bake', durationMin: 5 },
-  ].map((step, index) => ({ ...step, index, text: step.kind })),
-})
-const SETTINGS = { ...createDefaultSettings('fresh'), pizzaCount: PIZZA_COUNT, riseHours: 2 }
+const RECIPE = createRecipeWithSteps('mix rest:30 fold bulk:600 bake:20 stretch bake:5')
+const SETTINGS = { ...REFERENCE_SETTINGS, pizzaCount: PIZZA_COUNT, riseHours: 2 }
 
 // An action is `{ name, isAvailable?(model), run(model, system) }`, where `system` is `{ device, rootStore }`.
 

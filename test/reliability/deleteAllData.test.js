@@ -1,6 +1,7 @@
 import { seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 import { readAllEntries, readStoredValue } from '../support/storedState'
 import { INSTALL_ID, STORED_ENTRIES } from './storedEntries'
 
@@ -60,7 +61,7 @@ it('keeps an opt-out from statistics', async () => {
 
 it.each([
   ['a debounced save', () => rootStore.calculatorStore.fields.hydrationPct.dragTo(70)],
-  ['a step change', () => rootStore.bakeStore.completeStep(3)],
+  ['a step change', () => rootStore.bakeStore.completeStep(STEP.rest)],
   ['the queueing of an event', () => rootStore.analytics.track('recipe_opened')],
 ])('leaves nothing behind when it overlaps %s', async (_, startAction) => {
   startAction()

@@ -1,5 +1,6 @@
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
 
 let device
@@ -7,13 +8,13 @@ let rootStore
 
 beforeEach(async () => {
   device = new HeadlessDevice()
-  rootStore = await device.launchApp(seedActiveBake({ stepIndex: 3, remainingSec: 1200 }))
+  rootStore = await device.launchApp(seedActiveBake({ stepIndex: STEP.rest, remainingSec: 1200 }))
 })
 
 describe.each([
   ['prefs', () => rootStore.preferencesStore.update({ tempUnit: 'F' }), { tempUnit: 'F' }],
   ['calcSettings', () => rootStore.calculatorStore.update({ pizzaCount: 6 }), { pizzaCount: 6 }],
-  ['activeBake', () => rootStore.bakeStore.completeStep(3), { currentStep: 4 }],
+  ['activeBake', () => rootStore.bakeStore.completeStep(STEP.rest), { currentStep: 4 }],
   ['timerState', () => rootStore.bakeStore.pauseTimer(), { pausedRemainingSec: 1200 }],
 ])('a failed write of %s', (key, changeState, expectedValue) => {
   beforeEach(async () => {

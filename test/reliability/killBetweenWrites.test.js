@@ -2,8 +2,9 @@ import { GENERIC_RECIPE } from '../../app/catalog/genericRecipe'
 import { seedActiveBake, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 
-const RUNNING_REST_ENTRIES = seedActiveBake({ stepIndex: 3, remainingSec: 1200 })
+const RUNNING_REST_ENTRIES = seedActiveBake({ stepIndex: STEP.rest, remainingSec: 1200 })
 
 const NO_BAKE = { bake: null, timer: null, reminders: [], history: [] }
 const NEW_BAKE = { ...NO_BAKE, bake: 'Basic dough, step 0' }
@@ -59,7 +60,7 @@ describe('a kill between any two storage writes', () => {
 
   it('of starting a timer leaves it idle or running', async () => {
     const states = await collectStatesAfterKills({
-      entries: seedActiveBake({ stepIndex: 3 }),
+      entries: seedActiveBake({ stepIndex: STEP.rest }),
       act: rootStore => rootStore.startTimer(),
     })
 
@@ -68,8 +69,8 @@ describe('a kill between any two storage writes', () => {
 
   it('of Next leaves either step with its own timer', async () => {
     const states = await collectStatesAfterKills({
-      entries: seedActiveBake({ stepIndex: 7, remainingSec: 60 }),
-      act: ({ bakeStore }) => bakeStore.completeStep(7),
+      entries: seedActiveBake({ stepIndex: STEP.proof, remainingSec: 60 }),
+      act: ({ bakeStore }) => bakeStore.completeStep(STEP.proof),
     })
 
     expect(states).toEqual([
@@ -81,7 +82,7 @@ describe('a kill between any two storage writes', () => {
   it('of Undo never restores the step without its running timer', async () => {
     const states = await collectStatesAfterKills({
       entries: RUNNING_REST_ENTRIES,
-      arrange: ({ bakeStore }) => bakeStore.completeStep(3),
+      arrange: ({ bakeStore }) => bakeStore.completeStep(STEP.rest),
       act: ({ bakeStore }) => bakeStore.undo(),
     })
 
@@ -90,8 +91,8 @@ describe('a kill between any two storage writes', () => {
 
   it('of going back never restores a timer that an earlier kill left in storage', async () => {
     const states = await collectStatesAfterKills({
-      entries: { ...RUNNING_REST_ENTRIES, ...seedActiveBake({ stepIndex: 4 }) },
-      act: ({ bakeStore }) => bakeStore.returnToStep(3),
+      entries: { ...RUNNING_REST_ENTRIES, ...seedActiveBake({ stepIndex: STEP.fold }) },
+      act: ({ bakeStore }) => bakeStore.returnToStep(STEP.rest),
     })
 
     expect(states).toEqual([FOLD, IDLE_REST])
@@ -99,7 +100,7 @@ describe('a kill between any two storage writes', () => {
 
   it('of finishing leaves the bake either active or in history', async () => {
     const states = await collectStatesAfterKills({
-      entries: seedActiveBake({ stepIndex: 11, remainingSec: 60 }),
+      entries: seedActiveBake({ stepIndex: STEP.bake, remainingSec: 60 }),
       act: ({ bakeStore }) => bakeStore.finishBake(),
     })
 

@@ -1,6 +1,7 @@
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
 
 let reminders
@@ -10,7 +11,7 @@ let bakeStore
 beforeEach(async () => {
   const device = new HeadlessDevice()
   reminders = device.reminders
-  rootStore = await device.launchApp(seedActiveBake({ stepIndex: 3 }))
+  rootStore = await device.launchApp(seedActiveBake({ stepIndex: STEP.rest }))
   bakeStore = rootStore.bakeStore
 })
 
@@ -25,7 +26,7 @@ describe.each(['getPermissionStatus', 'cancel', 'schedule'])('while Start on a 3
 
   it.each([
     ['pausing', () => bakeStore.pauseTimer()],
-    ['skipping', () => bakeStore.skipStep(3)],
+    ['skipping', () => bakeStore.skipStep(STEP.rest)],
     ['abandoning', () => bakeStore.abandonBake()],
     ['turning notifications off', () => rootStore.setNotificationsEnabled(false)],
     ['deleting all data', () => rootStore.deleteAllData()],
@@ -48,7 +49,7 @@ describe.each(['getPermissionStatus', 'cancel', 'schedule'])('while Start on a 3
   })
 
   it('Next and Undo leave one reminder, at 30 minutes', async () => {
-    bakeStore.completeStep(3)
+    bakeStore.completeStep(STEP.rest)
     bakeStore.undo()
     await resumeCalls()
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import storedValues from '../fixtures/storageVersion1.json'
+import { getButton } from '../support/queries'
 import { readAllEntries } from '../support/storedState'
 import { TestDevice } from '../support/TestDevice'
 import { pressControl } from '../support/userActions'
@@ -49,7 +50,7 @@ it('shows the calculator settings', async () => {
 it('lists the abandoned bake', async () => {
   await launchAndOpen('History')
 
-  expect(screen.getByRole('button', { name: /^Napoletana, .*, Abandoned$/ })).toBeVisible()
+  expect(getButton(/^Napoletana, .*, Abandoned$/)).toBeVisible()
 })
 
 it('opens the done bake with its rating and note', async () => {
@@ -63,7 +64,7 @@ it('opens the done bake with its rating and note', async () => {
 it('lists the cached recipes while offline', async () => {
   await launchAndOpen('Recipes')
 
-  expect(screen.getByRole('button', { name: /^Quick Fold,/ })).toBeVisible()
+  expect(getButton(/^Quick Fold,/)).toBeVisible()
 })
 
 it.each([
@@ -73,7 +74,7 @@ it.each([
 ])('lists the bundled recipes and keeps a catalog cache that is %s', async (_, catalogCache) => {
   await launchAndOpen('Recipes', { ...ENTRIES, catalogCache })
 
-  expect(screen.getByRole('button', { name: /^Same Day,/ })).toBeVisible()
+  expect(getButton(/^Same Day,/)).toBeVisible()
   expect(await readAllEntries()).toMatchObject({ catalogCache, timerState: ENTRIES.timerState })
 })
 

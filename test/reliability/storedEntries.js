@@ -1,5 +1,6 @@
 import { serializeValue } from '../../app/domain/storageFormat'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
+import { STEP } from '../support/napoletanaSteps'
 
 export const INSTALL_ID = 'stored-install-id'
 
@@ -7,7 +8,7 @@ export const INSTALL_ID = 'stored-install-id'
 export const STORED_ENTRIES = {
   ...seedPrefs({ tempUnit: 'F', installId: INSTALL_ID }),
   ...seedCalculator('napoletana', { pizzaCount: 6 }),
-  ...seedActiveBake({ stepIndex: 3, remainingSec: 1200 }),
+  ...seedActiveBake({ stepIndex: STEP.rest, remainingSec: 1200 }),
   ...seedHistory([{ rating: 5 }, { daysAgo: 2, rating: 3 }]),
   eventQueue: serializeValue({ events: [{ installId: INSTALL_ID, name: 'bake_started' }] }),
 }

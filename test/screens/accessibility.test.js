@@ -2,10 +2,10 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { StyleSheet } from 'react-native'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { launchApp } from '../support/TestDevice'
+import { launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { OVERLAYS, SCREENS } from '../support/scenes'
 import { advanceTime, pressControls } from '../support/userActions'
-import { STEP } from './fixtures'
-import { OVERLAYS, SCREENS } from './scenes'
 
 const MIN_TARGET_SIZE = 48
 const CONTROL_ROLES = ['button', 'radio', 'switch']

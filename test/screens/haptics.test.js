@@ -1,16 +1,15 @@
 import * as Haptics from 'expo-haptics'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { launchApp } from '../support/TestDevice'
+import { launchAndOpenCalculator, launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
 import { advanceTime, pressControl } from '../support/userActions'
-import { openCalculator } from './calculator/openCalculator'
-import { STEP } from './fixtures'
 
 const LIGHT = Haptics.ImpactFeedbackStyle.Light
 const SUCCESS = Haptics.NotificationFeedbackType.Success
 
 it('plays a light haptic on a stepper button', async () => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   await pressControl('More pizzas')
 

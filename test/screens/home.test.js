@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedHistory } from '../../dev/seeds/seeds'
-import { launchApp } from '../support/TestDevice'
+import { launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton, getHeading, HOME_HINT, listButtonLabels, queryButton } from '../support/queries'
 import { advanceTime, pressControl } from '../support/userActions'
-import { HOME_HINT, STEP } from './fixtures'
-import { getButton, getHeading, listButtonLabels, queryButton } from './queries'
 
 function launchWithActiveBake(description) {
   return launchApp(seedActiveBake({ isGuideOpen: false, stepIndex: STEP.rest, ...description }))

@@ -2,10 +2,9 @@ import { act, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, Dimensions } from 'react-native'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { launchApp } from '../support/TestDevice'
-import { openCalculator } from './calculator/openCalculator'
-import { STEP } from './fixtures'
-import { getButton } from './queries'
+import { launchAndOpenCalculator, launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
+import { getButton } from '../support/queries'
 
 function setWindow(dimensions) {
   const window = { width: 390, height: 844, scale: 3, fontScale: 1, ...dimensions }
@@ -30,7 +29,7 @@ describe.each([
   beforeEach(() => setWindow(dimensions))
 
   it(`the Calculator’s amounts are ${expectedPanelPlacement} and its Start is ${expectedFooterPlacement}`, async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     expect(getPlacement(screen.getByLabelText('Flour: 595 g'))).toBe(expectedPanelPlacement)
     expect(getPlacement(getButton(/^Start bake/))).toBe(expectedFooterPlacement)
@@ -47,7 +46,7 @@ describe.each([
 describe('with the keyboard open on a 667 pt phone', () => {
   beforeEach(async () => {
     setWindow({ width: 375, height: 667 })
-    await openCalculator()
+    await launchAndOpenCalculator()
     await emitKeyboardEvent('keyboardDidShow')
   })
 

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { launchApp } from '../support/TestDevice'
-import { getHostElements, pressControl, pressControls } from '../support/userActions'
+import { launchApp } from '../support/launch'
+import { getHostElements } from '../support/queries'
+import { pressControl, pressControls } from '../support/userActions'
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
+import { launchApp } from '../support/launch'
+import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
-import { launchApp } from '../support/TestDevice'
 import { pressControl, pressControls } from '../support/userActions'
-import { STEP } from './fixtures'
 
 const FAILURE_MESSAGE = 'Your last change isn’t saved'
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { useColorScheme } from 'react-native'
 
-import { launchApp } from '../support/TestDevice'
-import { HOME_HINT } from './fixtures'
-import { getButton } from './queries'
+import { launchApp } from '../support/launch'
+import { getButton, HOME_HINT } from '../support/queries'
 
 it.each([
   ['light', '#292521', '#AD4A29'],

@@ -5,6 +5,7 @@ import { ApiClient } from '../../app/api/ApiClient'
 import { Analytics } from '../../app/services/analytics'
 import { Storage } from '../../app/services/storage'
 import { FakeServer } from '../fakes/FakeServer'
+import { flushPromises } from '../support/asyncControl'
 import { readStoredValue } from '../support/storedState'
 
 let server
@@ -37,12 +38,12 @@ async function startBlockedUpload(eventName) {
   const { promise, resolve } = Promise.withResolvers()
   axios.defaults.adapter.mockImplementationOnce(config => promise.then(() => server.handleRequest(config)))
   analytics.track(eventName)
-  await jest.advanceTimersByTimeAsync(0)
+  await flushPromises()
 
   return async () => {
-    await jest.advanceTimersByTimeAsync(0)
+    await flushPromises()
     resolve()
-    await jest.advanceTimersByTimeAsync(0)
+    await flushPromises()
   }
 }
 

@@ -1,8 +1,9 @@
 import { GENERIC_RECIPE } from '../../app/catalog/genericRecipe'
-import { createDefaultSettings } from '../../app/domain/calcSettings'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { FakeAnalytics } from '../fakes/FakeAnalytics'
+import { REFERENCE_SETTINGS } from '../support/domainFixtures'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 
 let device
 let analytics
@@ -22,8 +23,8 @@ describe('usage events', () => {
   it('tracks bake_started once when a bake is started twice', async () => {
     const bakeStore = await loadBakeStore()
 
-    await bakeStore.startBake(GENERIC_RECIPE, createDefaultSettings('fresh'))
-    await bakeStore.startBake(GENERIC_RECIPE, createDefaultSettings('fresh'))
+    await bakeStore.startBake(GENERIC_RECIPE, REFERENCE_SETTINGS)
+    await bakeStore.startBake(GENERIC_RECIPE, REFERENCE_SETTINGS)
 
     expect(analytics.eventNames).toEqual(['bake_started'])
   })
@@ -32,7 +33,7 @@ describe('usage events', () => {
     ['bake_finished', 'finishBake'],
     ['bake_abandoned', 'abandonBake'],
   ])('tracks %s once when %s is called twice', async (eventName, methodName) => {
-    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 11 }))
+    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.bake }))
 
     await Promise.all([bakeStore[methodName](), bakeStore[methodName]()])
 
@@ -40,7 +41,7 @@ describe('usage events', () => {
   })
 
   it('tracks nothing for a bake that cannot be written to history', async () => {
-    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 11 }))
+    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.bake }))
     device.storageFaults.isFull = true
 
     await expect(bakeStore.finishBake()).rejects.toThrow('No space')
@@ -51,24 +52,24 @@ describe('usage events', () => {
 
 describe.each(['completeStep', 'skipStep'])('%s', methodName => {
   it('moves one step when called twice', async () => {
-    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 3 }))
+    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.rest }))
 
-    await Promise.all([bakeStore[methodName](3), bakeStore[methodName](3)])
+    await Promise.all([bakeStore[methodName](STEP.rest), bakeStore[methodName](STEP.rest)])
 
     expect(bakeStore.bake.currentStep).toBe(4)
   })
 
   it('does not move past the final step', async () => {
-    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 11 }))
+    const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.bake }))
 
-    await bakeStore[methodName](11)
+    await bakeStore[methodName](STEP.bake)
 
     expect(bakeStore.bake.currentStep).toBe(11)
   })
 })
 
 it('keeps the rating and the note typed after it across a restart', async () => {
-  const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 11 }))
+  const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.bake }))
 
   await Promise.all([bakeStore.setRating(4), bakeStore.setNote('Crisp')])
 
@@ -76,7 +77,7 @@ it('keeps the rating and the note typed after it across a restart', async () => 
 })
 
 it('truncates a note to 500 characters', async () => {
-  const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: 11 }))
+  const bakeStore = await loadBakeStore(seedActiveBake({ stepIndex: STEP.bake }))
 
   await bakeStore.setNote('a'.repeat(501))
 
@@ -84,9 +85,9 @@ it('truncates a note to 500 characters', async () => {
 })
 
 it.each([
-  [true, 'on an untimed step', { stepIndex: 0 }],
-  [true, 'with 14:59 left', { stepIndex: 3, remainingSec: 899 }],
-  [false, 'with 15:00 left', { stepIndex: 3, remainingSec: 900 }],
+  [true, 'on an untimed step', { stepIndex: STEP.mix }],
+  [true, 'with 14:59 left', { stepIndex: STEP.rest, remainingSec: 899 }],
+  [false, 'with 15:00 left', { stepIndex: STEP.rest, remainingSec: 900 }],
 ])('sets shouldKeepScreenAwake to %s %s', async (expected, _, position) => {
   const bakeStore = await loadBakeStore(seedActiveBake(position))
 

@@ -2,10 +2,11 @@ import { i18n } from '../../app/i18n'
 import { seedActiveBake, seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
+import { STEP } from '../support/napoletanaSteps'
 
 // Both timers have their reminder in 10 minutes.
-const IDLE_ENTRIES = seedActiveBake({ stepIndex: 3 })
-const RUNNING_ENTRIES = seedActiveBake({ stepIndex: 3, remainingSec: 600 })
+const IDLE_ENTRIES = seedActiveBake({ stepIndex: STEP.rest })
+const RUNNING_ENTRIES = seedActiveBake({ stepIndex: STEP.rest, remainingSec: 600 })
 const REMINDER = { stepIndex: 3, endsAt: '2027-01-09T08:51:00.000Z' }
 
 let device
@@ -61,7 +62,7 @@ it('dismisses the delivered reminder of an earlier launch on Next', async () => 
   jest.advanceTimersByTime(600_000)
   const { bakeStore } = await device.launchApp()
 
-  await bakeStore.completeStep(3)
+  await bakeStore.completeStep(STEP.rest)
 
   expect(reminders.deliveredReminders).toEqual([])
 })

@@ -9,9 +9,10 @@ import { App } from '../../app/App'
 import { FakePager } from '../fakes/FakePager'
 import { FakeReminders } from '../fakes/FakeReminders'
 import { FakeServer } from '../fakes/FakeServer'
+import { getHostElements } from './queries'
 import { StorageFaults } from './StorageFaults'
 import { readAllEntries, replaceAllEntries } from './storedState'
-import { advanceTime, getHostElements } from './userActions'
+import { advanceTime } from './userActions'
 
 /** Runs the whole app. Storage, reminders and the server outlive each app instance. */
 export class TestDevice {
@@ -81,11 +82,4 @@ export class TestDevice {
     await act(() => this.reminders.tapReminder(reminder))
     await advanceTime(0)
   }
-}
-
-/** Launches the app on a new device with default settings, and returns that device. */
-export async function launchApp(storageEntries) {
-  const device = new TestDevice()
-  await device.launchApp(storageEntries)
-  return device
 }

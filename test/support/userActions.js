@@ -1,23 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { getButton } from './queries'
+
 /** Runs the timeouts that fall due within `durationMs`, and all pending promises. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
 /** Presses a control and lets no time pass, so that a second call is a double tap. */
-export async function tapControl(name, role = 'button') {
+export async function pressControlWithoutDelay(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }))
   await advanceTime(0)
 }
 
 /**
- * Presses a control and waits out the double-tap guard. The wall clock is then set back, so that expected times stay
+ * Presses a control and runs the double-tap guard's timeout. The wall clock is then set back, so that expected times stay
  * round numbers.
  */
 export async function pressControl(name, role) {
   const currentTimeMs = Date.now()
-  await tapControl(name, role)
+  await pressControlWithoutDelay(name, role)
   await advanceTime(400)
   jest.setSystemTime(currentTimeMs)
 }
@@ -56,11 +58,6 @@ export async function startBake(recipeTitle) {
   await pressControl('Start bake with these amounts')
 }
 
-/** Returns the native elements of `type`, for those that have no role or label. */
-export function getHostElements(type) {
-  return screen.container.queryAll(element => element.type === type)
-}
-
 /** Moves a slider's thumb to `tick`, its value divided by its step, and keeps holding it. */
 export async function dragSlider(label, tick) {
   await fireEvent(screen.getByLabelText(label), 'valueChange', tick)
@@ -83,6 +80,11 @@ export async function pullToRefresh() {
 /** Goes from a step in Guide to the list of all steps. */
 export function openStepList() {
   return pressControls(['More options', 'Show all steps'])
+}
+
+/** Opens the delete dialog of a History row as a screen reader does, because Jest cannot run the swipe gesture. */
+export function requestBakeDeletion(rowName) {
+  return fireEvent(getButton(rowName), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
 }
 
 /** Completes the download of the topmost image within `element`. */

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native'
 
 import { seedCalculator } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
-import { launchApp } from '../../support/TestDevice'
+import { launchAndOpenCalculator, launchApp } from '../../support/launch'
+import { getInputValues } from '../../support/queries'
 import { dragSlider, enterText, pressControl, typeText } from '../../support/userActions'
-import { getInputValues } from '../queries'
-import { openCalculator } from './openCalculator'
 
 it('starts in generic mode with the defaults', async () => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   expect(getInputValues()).toEqual({
     pizzas: '4',
@@ -32,7 +31,7 @@ it.each([
   ['Rise time', '8', 'Fresh yeast: 2.2 g'],
   ['Rise time', '8.5', 'Fresh yeast: 2.0 g'],
 ])('follows %s typed as "%s" at once with "%s"', async (label, text, expectedAmount) => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   await typeText(label, text)
 
@@ -45,7 +44,7 @@ it.each([
   ['Salt', '2.3', 23, 'Salt: 13.7 g'],
   ['Room temperature', '26', 26, 'Fresh yeast: 0.38 g'],
 ])('follows a drag of %s to %s', async (label, expectedValue, tick, expectedAmount) => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   await dragSlider(`${label} slider`, tick)
 
@@ -57,7 +56,7 @@ it.each([
   ['Instant dry', 'Instant dry yeast: 0.24 g', 'or 0.72 g fresh, 0.29 g active dry'],
   ['Active dry', 'Active dry yeast: 0.29 g', 'or 0.72 g fresh, 0.24 g instant'],
 ])('converts "%s" into the other two yeast types', async (yeastType, expectedAmount, expectedAlternatives) => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   await pressControl(yeastType, 'radio')
 
@@ -78,13 +77,13 @@ it('writes amounts with a decimal comma in German', async () => {
 })
 
 it('shows the oil of a recipe that has any', async () => {
-  await openCalculator(seedCalculator('same-day'))
+  await launchAndOpenCalculator(seedCalculator('same-day'))
 
   expect(screen.getByLabelText('Oil: 11.8 g')).toBeVisible()
 })
 
 it('shows no yeast amount as 0 for the smallest dough', async () => {
-  await openCalculator(
+  await launchAndOpenCalculator(
     seedCalculator(null, { pizzaCount: 1, ballWeightG: 150, hydrationPct: 85, roomTempC: 30, riseHours: 72 }),
   )
 

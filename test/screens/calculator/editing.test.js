@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { seedPrefs } from '../../../dev/seeds/seeds'
+import { launchAndOpenCalculator } from '../../support/launch'
+import { getButton, getInputValues } from '../../support/queries'
 import { advanceTime, enterText, pressControl, typeText } from '../../support/userActions'
-import { getButton, getInputValues } from '../queries'
-import { openCalculator } from './openCalculator'
 
 describe('limits', () => {
   it.each([
@@ -20,7 +20,7 @@ describe('limits', () => {
     ['Rise time', '0.5', '1', 'The minimum is 1 h.'],
     ['Rise time', '73', '72', 'The maximum is 72 h.'],
   ])('clamps %s from %s to %s and names the limit', async (label, text, expectedValue, expectedMessage) => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     await enterText(label, text)
 
@@ -32,7 +32,7 @@ describe('limits', () => {
     ['20', '39', /Room temperature°FThe minimum is 39 °F\./],
     ['90', '86', /Room temperature°FThe maximum is 86 °F\./],
   ])('clamps %s °F to %s °F and names the limit at its field', async (text, expectedValue, expectedText) => {
-    await openCalculator(seedPrefs({ tempUnit: 'F' }))
+    await launchAndOpenCalculator(seedPrefs({ tempUnit: 'F' }))
 
     await enterText('Room temperature', text)
 
@@ -41,7 +41,7 @@ describe('limits', () => {
   })
 
   it('removes the limit message after a valid value', async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
     await enterText('Hydration', '95')
 
     await enterText('Hydration', '70')
@@ -52,7 +52,7 @@ describe('limits', () => {
 
 describe('typing', () => {
   it('takes 280 digit by digit without clamping', async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     for (const text of ['2', '28', '280']) {
       await typeText('Ball weight', text)
@@ -64,7 +64,7 @@ describe('typing', () => {
   })
 
   it.each(['', 'abc'])('reverts "%s" to the last valid value', async text => {
-    await openCalculator()
+    await launchAndOpenCalculator()
     await enterText('Ball weight', '280')
 
     await enterText('Ball weight', text)
@@ -73,7 +73,7 @@ describe('typing', () => {
   })
 
   it('reverts a field emptied digit by digit to its value before the edit', async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     await typeText('Rise time', '2')
     await enterText('Rise time', '')
@@ -82,7 +82,7 @@ describe('typing', () => {
   })
 
   it('rounds °F to whole degrees', async () => {
-    await openCalculator(seedPrefs({ tempUnit: 'F' }))
+    await launchAndOpenCalculator(seedPrefs({ tempUnit: 'F' }))
 
     await enterText('Room temperature', '70.6')
 
@@ -97,7 +97,7 @@ describe('steppers', () => {
     ['Longer rise', { riseTime: '25' }],
     ['Shorter rise', { riseTime: '23' }],
   ])('steps by one on "%s"', async (label, expectedValues) => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     await pressControl(label)
 
@@ -105,7 +105,7 @@ describe('steppers', () => {
   })
 
   it('repeats while held, up to the limit', async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
 
     await fireEvent(getButton('More pizzas'), 'longPress')
     await advanceTime(3000)
@@ -115,7 +115,7 @@ describe('steppers', () => {
   })
 
   it('stops repeating on release', async () => {
-    await openCalculator()
+    await launchAndOpenCalculator()
     await fireEvent(getButton('More pizzas'), 'longPress')
 
     await fireEvent(getButton('More pizzas'), 'pressOut')

@@ -1,21 +1,20 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { launchAndOpenCalculator, launchApp } from '../../support/launch'
+import { getHeading, getInputValues } from '../../support/queries'
 import {
   advanceTime,
   dragSlider,
   enterText,
   openRecipe,
   pressControl,
+  pressControlWithoutDelay,
   releaseSlider,
-  tapControl,
   typeText,
 } from '../../support/userActions'
-import { getHeading, getInputValues } from '../queries'
-import { openCalculator } from './openCalculator'
 
-async function reopenCalculator(device) {
+async function restartAndOpenCalculator(device) {
   await device.restartApp()
   await pressControl('Calculator')
 }
@@ -24,11 +23,11 @@ it('keeps the recipe, a step, the yeast type and a focused field after a force-q
   const device = await launchApp()
   await openRecipe('Pan Pizza')
   await pressControl('Calculate')
-  await tapControl('More pizzas')
-  await tapControl('Active dry', 'radio')
+  await pressControlWithoutDelay('More pizzas')
+  await pressControlWithoutDelay('Active dry', 'radio')
   await typeText('Salt', '2.2')
 
-  await reopenCalculator(device)
+  await restartAndOpenCalculator(device)
 
   expect(getHeading('Pan Pizza')).toBeVisible()
   expect(getInputValues()).toMatchObject({ pizzas: '5', ballWeight: '350', salt: '2.2' })
@@ -40,17 +39,17 @@ it.each([
   ['when the app leaves the foreground', device => device.setAppState('background')],
   ['when the thumb rests', () => advanceTime(1000)],
 ])('saves a drag %s', async (_, endDrag) => {
-  const device = await openCalculator()
+  const device = await launchAndOpenCalculator()
   await dragSlider('Hydration slider', 72)
 
   await endDrag(device)
-  await reopenCalculator(device)
+  await restartAndOpenCalculator(device)
 
   expect(getInputValues().hydration).toBe('72')
 })
 
 it('keeps 71 °F through ten unit switches and a restart', async () => {
-  const device = await openCalculator(seedPrefs({ tempUnit: 'F' }))
+  const device = await launchAndOpenCalculator(seedPrefs({ tempUnit: 'F' }))
   await enterText('Room temperature', '71')
 
   for (let switchIndex = 0; switchIndex < 10; switchIndex += 1) {
@@ -60,13 +59,13 @@ it('keeps 71 °F through ten unit switches and a restart', async () => {
     await pressControl('Back')
     await pressControl('Calculator')
   }
-  await reopenCalculator(device)
+  await restartAndOpenCalculator(device)
 
   expect(getInputValues().roomTemp).toBe('71')
 })
 
 it('leaves the amounts of the active bake unchanged', async () => {
-  await openCalculator(seedActiveBake({ isGuideOpen: false }))
+  await launchAndOpenCalculator(seedActiveBake({ isGuideOpen: false }))
 
   await enterText('Pizzas', '10')
   await pressControl('Back')

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedCalculator, seedPrefs } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { launchAndOpenCalculator, launchApp } from '../../support/launch'
+import { getHeading, getInputValues, listButtonLabels } from '../../support/queries'
 import { openRecipe, pressControl, typeText } from '../../support/userActions'
-import { getHeading, getInputValues, listButtonLabels } from '../queries'
-import { openCalculator } from './openCalculator'
 
 const CUSTOM_INPUTS = {
   pizzaCount: 6,
@@ -35,7 +34,7 @@ describe('"Calculate" after a customized Napoletana', () => {
 })
 
 it('restores only the recipe’s four values on "Reset to recipe"', async () => {
-  await openCalculator(seedCalculator('napoletana', CUSTOM_INPUTS))
+  await launchAndOpenCalculator(seedCalculator('napoletana', CUSTOM_INPUTS))
 
   await pressControl('Reset to recipe')
 
@@ -50,7 +49,7 @@ it('restores only the recipe’s four values on "Reset to recipe"', async () => 
 })
 
 it('resets a field that is still being edited', async () => {
-  await openCalculator(seedCalculator('napoletana'))
+  await launchAndOpenCalculator(seedCalculator('napoletana'))
   await typeText('Hydration', '7')
 
   await pressControl('Reset to recipe')
@@ -59,7 +58,7 @@ it('resets a field that is still being edited', async () => {
 })
 
 it('returns to generic mode on "Use no recipe"', async () => {
-  await openCalculator(seedCalculator('same-day'))
+  await launchAndOpenCalculator(seedCalculator('same-day'))
 
   await pressControl('Use no recipe')
 
@@ -69,7 +68,10 @@ it('returns to generic mode on "Use no recipe"', async () => {
 })
 
 it('restores the generic dough with the default yeast type on "Reset to defaults"', async () => {
-  await openCalculator({ ...seedPrefs({ defaultYeastType: 'active_dry' }), ...seedCalculator(null, CUSTOM_INPUTS) })
+  await launchAndOpenCalculator({
+    ...seedPrefs({ defaultYeastType: 'active_dry' }),
+    ...seedCalculator(null, CUSTOM_INPUTS),
+  })
 
   await pressControl('Reset to defaults')
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedCalculator } from '../../../dev/seeds/seeds'
+import { MINUTE_MS } from '../../support/durations'
+import { launchAndOpenCalculator } from '../../support/launch'
+import { getHeading } from '../../support/queries'
 import { advanceTime, enterText, typeText } from '../../support/userActions'
-import { MINUTE_MS } from '../fixtures'
-import { getHeading } from '../queries'
-import { openCalculator } from './openCalculator'
 
 describe('warnings', () => {
   it.each(['7', '49'])('warns at the field that %s h is outside the recipe’s range', async text => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     await enterText('Rise time', text)
 
@@ -16,7 +16,7 @@ describe('warnings', () => {
   })
 
   it.each([8, 48])('shows no warning at %i h', async riseHours => {
-    await openCalculator(seedCalculator('napoletana', { riseHours }))
+    await launchAndOpenCalculator(seedCalculator('napoletana', { riseHours }))
 
     expect(screen.queryByText(/is written for|than the timer|timers take/)).toBeNull()
   })
@@ -25,13 +25,13 @@ describe('warnings', () => {
     ['slower', { roomTempC: 4, riseHours: 4 }],
     ['faster', { roomTempC: 30, riseHours: 72 }],
   ])('says at a yeast clamp that the dough will be %s than the timer', async (expectedWord, inputs) => {
-    await openCalculator(seedCalculator(null, inputs))
+    await launchAndOpenCalculator(seedCalculator(null, inputs))
 
     expect(screen.getByText(`the dough will be ${expectedWord} than the timer`, { exact: false })).toBeVisible()
   })
 
   it('says how long the steps take when the rise time is too short for them', async () => {
-    await openCalculator(seedCalculator('napoletana', { riseHours: 1 }))
+    await launchAndOpenCalculator(seedCalculator('napoletana', { riseHours: 1 }))
 
     expect(screen.getByText(/Their timers take 1 h 45 min\./)).toBeVisible()
   })
@@ -39,7 +39,7 @@ describe('warnings', () => {
 
 describe('schedule at 9:41', () => {
   it('lists the clock time of each step that follows a timer, counting working time', async () => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     const rows = screen.getAllByLabelText(/: (today|tomorrow), /)
 
@@ -54,14 +54,14 @@ describe('schedule at 9:41', () => {
   })
 
   it('shows the ready time and the first step at night', async () => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     expect(screen.getByText('Start now: ready to stretch tomorrow, 10:13')).toBeVisible()
     expect(screen.getByText(/^At night: shape the balls at 0?3:58$/)).toBeVisible()
   })
 
   it('follows the rise time, and names no night step when there is none', async () => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     await typeText('Rise time', '8')
 
@@ -70,7 +70,7 @@ describe('schedule at 9:41', () => {
   })
 
   it('moves with the clock', async () => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     await advanceTime(MINUTE_MS)
 

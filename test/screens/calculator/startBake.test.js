@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedCalculator } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { launchAndOpenCalculator, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, getHeading, queryButton } from '../../support/queries'
 import { pressControl, typeText } from '../../support/userActions'
-import { STEP } from '../fixtures'
-import { getButton, getHeading, queryButton } from '../queries'
-import { openCalculator } from './openCalculator'
 
 const START_LABEL = 'Start bake with these amounts'
 
 it('opens Guide on Basic dough from generic mode', async () => {
-  await openCalculator()
+  await launchAndOpenCalculator()
 
   await pressControl(START_LABEL)
 
@@ -20,7 +19,7 @@ it('opens Guide on Basic dough from generic mode', async () => {
 })
 
 it('commits a field that is still being edited', async () => {
-  await openCalculator()
+  await launchAndOpenCalculator()
   await typeText('Ball weight', '500')
 
   await pressControl(START_LABEL)
@@ -29,7 +28,7 @@ it('commits a field that is still being edited', async () => {
 })
 
 it('allows a rise time outside the recipe’s range', async () => {
-  await openCalculator(seedCalculator('napoletana', { riseHours: 60 }))
+  await launchAndOpenCalculator(seedCalculator('napoletana', { riseHours: 60 }))
 
   await pressControl(START_LABEL)
 

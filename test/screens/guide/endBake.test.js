@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
+import { launchAndStartTimer } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, getHeading, queryButton } from '../../support/queries'
 import { pressControl, typeText } from '../../support/userActions'
-import { STEP } from '../fixtures'
-import { getButton, getHeading, queryButton } from '../queries'
-import { startTimer } from './startTimer'
 
 let device
 
 describe('finishing', () => {
   beforeEach(async () => {
-    device = await startTimer(STEP.bake)
+    device = await launchAndStartTimer(STEP.bake)
     await pressControl('Finish bake')
   })
 
@@ -70,7 +70,7 @@ describe('finishing', () => {
 
 describe('abandoning', () => {
   beforeEach(async () => {
-    device = await startTimer(STEP.rest)
+    device = await launchAndStartTimer(STEP.rest)
     await pressControl('More options')
     await pressControl('Abandon bake')
   })

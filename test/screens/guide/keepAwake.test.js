@@ -1,7 +1,7 @@
 import { seedActiveBake } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
 import { advanceTime, pressControl } from '../../support/userActions'
-import { STEP } from '../fixtures'
 
 let mockWakeLockCount = 0
 

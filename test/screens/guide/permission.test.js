@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { MINUTE_MS } from '../../support/durations'
+import { launchAndStartTimer, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, queryButton } from '../../support/queries'
 import { pressControl } from '../../support/userActions'
-import { MINUTE_MS, STEP } from '../fixtures'
-import { getButton, queryButton } from '../queries'
-import { startTimer } from './startTimer'
 
 const ANY_BANNER = /^Reminders (are off|may be late)/
 
@@ -18,14 +18,14 @@ describe('prompt', () => {
   })
 
   it('shows on the first Start, and leaves no banner when granted', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
 
     expect(device.reminders.promptCount).toBe(1)
     expect(screen.queryByText(ANY_BANNER)).toBeNull()
   })
 
   it('loses no timer when the app is killed while it is open', async () => {
-    const device = await startTimer(STEP.rest, { promptAnswer: new Promise(() => {}) })
+    const device = await launchAndStartTimer(STEP.rest, { promptAnswer: new Promise(() => {}) })
 
     await device.restartApp({ downtimeMs: MINUTE_MS })
 
@@ -62,7 +62,7 @@ describe('banner for notifications off in Settings', () => {
 
 describe('banner for a denied permission', () => {
   it('leads to the system settings', async () => {
-    const device = await startTimer(STEP.rest, { promptAnswer: 'denied' })
+    const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'denied' })
 
     await pressControl('Settings')
 
@@ -72,7 +72,7 @@ describe('banner for a denied permission', () => {
   })
 
   it('is replaced by a reminder once the permission is granted there', async () => {
-    const device = await startTimer(STEP.rest, { promptAnswer: 'denied' })
+    const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'denied' })
 
     device.reminders.permissionStatus = 'granted'
     await device.suspendApp(MINUTE_MS)
@@ -84,14 +84,14 @@ describe('banner for a denied permission', () => {
 
 describe('banner for inexact alarms', () => {
   it('says that the scheduled reminder may be late', async () => {
-    const device = await startTimer(STEP.rest, { promptAnswer: 'inexact' })
+    const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'inexact' })
 
     expect(screen.getByText(/^Reminders may be late/)).toBeVisible()
     expect(device.reminders.pendingReminders).toHaveLength(1)
   })
 
   it('asks for exact alarms and then schedules again', async () => {
-    const device = await startTimer(STEP.rest, { promptAnswer: 'inexact' })
+    const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'inexact' })
 
     await pressControl('Allow')
 
@@ -102,7 +102,7 @@ describe('banner for inexact alarms', () => {
 
 describe('banner for a rejected reminder', () => {
   it('schedules it on Retry', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
     jest.spyOn(device.reminders, 'schedule').mockRejectedValueOnce(new Error('schedule failed'))
     await pressControl('+5 min')
     expect(screen.getByText(/^Your phone didn’t accept the reminder/)).toBeVisible()

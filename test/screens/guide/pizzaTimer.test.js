@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { MINUTE_MS } from '../../support/durations'
+import { launchAndStartTimer, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, listButtonLabels } from '../../support/queries'
 import { pressControl } from '../../support/userActions'
-import { MINUTE_MS, STEP } from '../fixtures'
-import { getButton, listButtonLabels } from '../queries'
-import { startTimer } from './startTimer'
 
 it('gives the next pizza a new idle timer, also after a restart', async () => {
-  const device = await startTimer(STEP.bake)
+  const device = await launchAndStartTimer(STEP.bake)
   await device.suspendApp(5 * MINUTE_MS)
 
   await pressControl('Next pizza')
@@ -20,7 +20,7 @@ it('gives the next pizza a new idle timer, also after a restart', async () => {
 })
 
 it('undoes a "Next pizza" that ended a running timer', async () => {
-  await startTimer(STEP.bake)
+  await launchAndStartTimer(STEP.bake)
   await pressControl('Next pizza')
 
   await pressControl('Undo')

@@ -2,11 +2,12 @@ import { act } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
+import { HOUR_MS, MINUTE_MS } from '../../support/durations'
+import { launchAndStartTimer } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, getHeading } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
 import { advanceTime, pressControl } from '../../support/userActions'
-import { HOUR_MS, MINUTE_MS, STEP } from '../fixtures'
-import { getButton, getHeading } from '../queries'
-import { startTimer } from './startTimer'
 
 describe('of a running timer', () => {
   it.each([
@@ -17,7 +18,7 @@ describe('of a running timer', () => {
     ['Dough ready to stretch', 'Napoletana: stretch', STEP.oven],
     ['Check your pizza', 'Napoletana: bake', STEP.bake],
   ])('reads "%s" above "%s"', async (title, body, stepIndex) => {
-    const device = await startTimer(stepIndex)
+    const device = await launchAndStartTimer(stepIndex)
 
     expect(device.reminders.pendingReminders).toMatchObject([{ stepIndex, message: { title, body } }])
   })
@@ -26,7 +27,7 @@ describe('of a running timer', () => {
     ['launch', device => device.restartApp()],
     ['return to the foreground', device => device.suspendApp(MINUTE_MS)],
   ])('is restored on %s after the system has dropped it', async (_, reopenApp) => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
     await device.reminders.cancelAll()
 
     await reopenApp(device)
@@ -35,7 +36,7 @@ describe('of a running timer', () => {
   })
 
   it('is not cancelled by a launch after expiry', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
 
     await device.restartApp({ downtimeMs: HOUR_MS })
 
@@ -43,7 +44,7 @@ describe('of a running timer', () => {
   })
 
   it('is dismissed by Next once it has rung', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
     await device.restartApp({ downtimeMs: HOUR_MS })
 
     await pressControl('Next: Fold')
@@ -52,7 +53,7 @@ describe('of a running timer', () => {
   })
 
   it('changes to German together with the screen', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
 
     await act(() => setLocalization({ languageTag: 'de-DE' }))
     await advanceTime(0)

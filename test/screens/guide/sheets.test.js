@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
+import { launchApp } from '../../support/launch'
+import { getButton, getHeading, listButtonLabels } from '../../support/queries'
 import { openStepList, pressControl } from '../../support/userActions'
-import { getButton, getHeading, listButtonLabels } from '../queries'
 
 beforeEach(() => launchApp(seedActiveBake({ recipeId: 'same-day', stepIndex: 3 })))
 

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
-import { advanceTime, openStepList, pressControl, swipeToStep, tapControl } from '../../support/userActions'
-import { STEP } from '../fixtures'
-import { getButton, getHeading, listButtonLabels } from '../queries'
-import { startTimer } from './startTimer'
+import { launchAndStartTimer, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, getHeading, listButtonLabels } from '../../support/queries'
+import {
+  advanceTime,
+  openStepList,
+  pressControl,
+  pressControlWithoutDelay,
+  swipeToStep,
+} from '../../support/userActions'
 
 describe('leaving a step', () => {
   it.each([
@@ -21,7 +26,7 @@ describe('leaving a step', () => {
   })
 
   it.each(['Next: Fold', 'Skip'])('by "%s" cancels its reminder', async label => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
 
     await pressControl(label)
 
@@ -31,7 +36,7 @@ describe('leaving a step', () => {
   it('is saved at once', async () => {
     const device = await launchApp(seedActiveBake({ stepIndex: STEP.mix }))
 
-    await tapControl('Next: Rest')
+    await pressControlWithoutDelay('Next: Rest')
     await device.restartApp()
 
     expect(screen.getByText('Step 2 of 12')).toBeVisible()
@@ -42,8 +47,8 @@ describe('a double tap', () => {
   it.each([/^Next/, /^Skip/])('on %s moves one step', async label => {
     await launchApp(seedActiveBake({ stepIndex: STEP.proof }))
 
-    await tapControl(label)
-    await tapControl(label)
+    await pressControlWithoutDelay(label)
+    await pressControlWithoutDelay(label)
 
     expect(getHeading('Heat the oven')).toBeVisible()
   })
@@ -51,8 +56,8 @@ describe('a double tap', () => {
   it('on Start does not pause the timer', async () => {
     await launchApp(seedActiveBake({ stepIndex: STEP.rest }))
 
-    await tapControl('Start timer')
-    await tapControl('Pause')
+    await pressControlWithoutDelay('Start timer')
+    await pressControlWithoutDelay('Pause')
     await advanceTime(2000)
 
     expect(screen.getByRole('timer')).toHaveTextContent('29:58')
@@ -61,7 +66,7 @@ describe('a double tap', () => {
 
 describe('Undo', () => {
   it.each(['Next: Fold', 'Skip'])('after "%s" restores the step, its timer and its reminder', async label => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
     await pressControl(label)
     await advanceTime(10_000)
 
@@ -91,7 +96,7 @@ describe('swiping', () => {
     ['a later', STEP.bulk, ['To current step']],
     ['an earlier', STEP.firstRest, ['Go back to this step', 'To current step']],
   ])('to %s page offers no timer or Next', async (_, stepIndex, expectedLabels) => {
-    await startTimer(STEP.rest)
+    await launchAndStartTimer(STEP.rest)
 
     await swipeToStep(stepIndex)
 
@@ -99,7 +104,7 @@ describe('swiping', () => {
   })
 
   it('changes neither the current step nor its timer', async () => {
-    const device = await startTimer(STEP.rest)
+    const device = await launchAndStartTimer(STEP.rest)
     await swipeToStep(STEP.fold)
     expect(getHeading('Fold')).toBeVisible()
     await advanceTime(5000)
@@ -114,7 +119,7 @@ describe('swiping', () => {
 
 describe('"Go back to this step"', () => {
   beforeEach(async () => {
-    await startTimer(STEP.rest)
+    await launchAndStartTimer(STEP.rest)
     await swipeToStep(STEP.firstRest)
     await pressControl('Go back to this step')
   })

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
-import { launchApp, TestDevice } from '../../support/TestDevice'
+import { launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getHeading, getImageSources, queryButton } from '../../support/queries'
+import { TestDevice } from '../../support/TestDevice'
 import { loadTopImage, pressControl, startBake } from '../../support/userActions'
-import { STEP } from '../fixtures'
-import { getHeading, getImageSources, queryButton } from '../queries'
 
 const [NAPOLETANA] = SERVER_RECIPES
 const DILUTION_LABEL = 'Too little yeast for your scale?'

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native'
 
 import { seedActiveBake, seedCalculator } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
-import { launchApp } from '../../support/TestDevice'
-import { advanceTime, enterText, openStepList, pressControl, tapControl } from '../../support/userActions'
-import { openCalculator } from '../calculator/openCalculator'
-import { HOUR_MS, MINUTE_MS, STEP } from '../fixtures'
-import { getButton, listButtonLabels } from '../queries'
-import { startTimer } from './startTimer'
+import { HOUR_MS, MINUTE_MS } from '../../support/durations'
+import { launchAndOpenCalculator, launchAndStartTimer, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, listButtonLabels } from '../../support/queries'
+import { advanceTime, enterText, openStepList, pressControl, pressControlWithoutDelay } from '../../support/userActions'
 
 const PRIMARY_BUTTON_STYLE = { backgroundColor: '#AD4A29' }
 
@@ -28,7 +27,7 @@ describe('idle', () => {
     ['24', '17 h 5 min', '5 h 20 min'],
     ['48', '41 h 5 min', '5 h 20 min'],
   ])('divides a rise time of %s h into %s and %s', async (riseTime, expectedBulk, expectedProof) => {
-    await openCalculator(seedCalculator('napoletana'))
+    await launchAndOpenCalculator(seedCalculator('napoletana'))
     await enterText('Rise time', riseTime)
 
     await pressControl('Start bake with these amounts')
@@ -45,7 +44,7 @@ describe('started at 30:00', () => {
   let device
 
   beforeEach(async () => {
-    device = await startTimer(STEP.rest)
+    device = await launchAndStartTimer(STEP.rest)
   })
 
   it('counts down, with a reminder at its end', async () => {
@@ -84,8 +83,8 @@ describe('started at 30:00', () => {
   })
 
   it('adds 5 minutes for each tap on +5 min, and moves the reminder', async () => {
-    await tapControl('+5 min')
-    await tapControl('+5 min')
+    await pressControlWithoutDelay('+5 min')
+    await pressControlWithoutDelay('+5 min')
 
     expect(screen.getByRole('timer')).toHaveTextContent('40:00')
     expect(device.reminders.pendingReminders).toMatchObject([{ endsAt: '2027-01-09T09:21:00.000Z' }])
@@ -161,7 +160,7 @@ describe('display', () => {
   ])('shows the end as "%s" when uses24hourClock is %s', async (expectedText, uses24hourClock) => {
     setLocalization({ uses24hourClock })
 
-    await startTimer(STEP.proof)
+    await launchAndStartTimer(STEP.proof)
 
     expect(screen.getByText(expectedText)).toBeVisible()
   })

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 
 import { seedHistory } from '../../../dev/seeds/seeds'
-import { launchApp } from '../../support/TestDevice'
-import { pressControl } from '../../support/userActions'
-import { getButton, getHeading, listButtonLabels, queryButton } from '../queries'
+import { launchApp } from '../../support/launch'
+import { getButton, getHeading, listButtonLabels, queryButton } from '../../support/queries'
+import { pressControl, requestBakeDeletion } from '../../support/userActions'
 
 const BAKES = [
   { recipeId: 'pan', daysAgo: 20, isAbandoned: true },
@@ -12,7 +12,7 @@ const BAKES = [
   { recipeId: 'same-day', daysAgo: 3 },
 ]
 
-async function openHistory(storageEntries) {
+async function launchAndOpenHistory(storageEntries) {
   const device = await launchApp(storageEntries)
   await pressControl('History')
   return device
@@ -22,12 +22,8 @@ function listBakeTitles() {
   return listButtonLabels(/%/).map(label => label.split(',')[0])
 }
 
-function requestDelete(name) {
-  return fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
-}
-
 it('leads from the empty state to Recipes', async () => {
-  await openHistory()
+  await launchAndOpenHistory()
   expect(screen.getByText('No bakes yet.')).toBeVisible()
 
   await pressControl('Start a bake')
@@ -36,13 +32,13 @@ it('leads from the empty state to Recipes', async () => {
 })
 
 it('lists the bakes newest first', async () => {
-  await openHistory(seedHistory(BAKES))
+  await launchAndOpenHistory(seedHistory(BAKES))
 
   expect(listBakeTitles()).toEqual(['Napoletana', 'Same Day', 'Pan Pizza'])
 })
 
 it('shows the date, amounts and rating of a bake', async () => {
-  await openHistory(seedHistory(BAKES))
+  await launchAndOpenHistory(seedHistory(BAKES))
 
   const row = within(getButton(/^Napoletana,/))
   expect(row.getByText(/^Fri,? 8 Jan$/)).toBeVisible()
@@ -51,7 +47,7 @@ it('shows the date, amounts and rating of a bake', async () => {
 })
 
 it('marks an abandoned bake', async () => {
-  await openHistory(seedHistory(BAKES))
+  await launchAndOpenHistory(seedHistory(BAKES))
 
   expect(getButton(/^Pan Pizza,/)).toHaveTextContent(/Abandoned/)
 })
@@ -60,8 +56,8 @@ describe('deleting', () => {
   let device
 
   beforeEach(async () => {
-    device = await openHistory(seedHistory(BAKES))
-    await requestDelete(/^Same Day,/)
+    device = await launchAndOpenHistory(seedHistory(BAKES))
+    await requestBakeDeletion(/^Same Day,/)
   })
 
   it('removes only that bake, also after a restart', async () => {
@@ -101,7 +97,7 @@ it('offers a retry after a failed read', async () => {
 })
 
 it('reports a corrupt bake and lists the others', async () => {
-  await openHistory({ ...seedHistory(BAKES), 'bake:2026-01-01T00:00:00.000Z:corrupt': '{"id":' })
+  await launchAndOpenHistory({ ...seedHistory(BAKES), 'bake:2026-01-01T00:00:00.000Z:corrupt': '{"id":' })
 
   expect(screen.getByText('One bake is damaged and can’t be shown.')).toBeVisible()
   expect(listBakeTitles()).toHaveLength(3)

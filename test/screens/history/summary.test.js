@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native'
 
 import { seedHistory, seedPrefs } from '../../../dev/seeds/seeds'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
+import { getHeading, getHostElements, getInputValues, listButtonLabels } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
-import { enterText, getHostElements, pressControl, pressControls } from '../../support/userActions'
-import { openCalculator } from '../calculator/openCalculator'
-import { getHeading, getInputValues, listButtonLabels } from '../queries'
+import { enterText, pressControl, pressControls } from '../../support/userActions'
 
 const INPUTS = {
   pizzaCount: 6,
@@ -31,14 +30,14 @@ beforeEach(() => {
   device = new TestDevice()
 })
 
-async function openSummary(description) {
+async function launchAndOpenSummary(description) {
   await device.launchApp(seedHistory([description]))
   await pressControl('History')
   await pressControl(/%/)
 }
 
 it('shows the inputs, amounts, rating and note', async () => {
-  await openSummary({ rating: 4, note: 'More salt' })
+  await launchAndOpenSummary({ rating: 4, note: 'More salt' })
 
   expect(screen.getByLabelText('Pizzas: 4 × 250 g')).toBeVisible()
   expect(screen.getByLabelText('at 20 °C: 24 h')).toBeVisible()
@@ -48,7 +47,7 @@ it('shows the inputs, amounts, rating and note', async () => {
 })
 
 it('is read-only', async () => {
-  await openSummary({ rating: 4, note: 'More salt' })
+  await launchAndOpenSummary({ rating: 4, note: 'More salt' })
 
   expect(listButtonLabels()).toEqual(['Back', 'Delete', 'Bake again'])
   expect(screen.queryByRole('radio')).toBeNull()
@@ -56,7 +55,7 @@ it('is read-only', async () => {
 })
 
 it('deletes the bake after a confirmation, and returns to History', async () => {
-  await openSummary({})
+  await launchAndOpenSummary({})
 
   await pressControl('Delete')
   await pressControl('Delete bake')
@@ -66,7 +65,7 @@ it('deletes the bake after a confirmation, and returns to History', async () => 
 
 describe('"Bake again"', () => {
   it('restores the recipe and the exact inputs', async () => {
-    await openSummary({ recipeId: 'pan', inputs: INPUTS })
+    await launchAndOpenSummary({ recipeId: 'pan', inputs: INPUTS })
 
     await pressControl('Bake again')
 
@@ -77,7 +76,7 @@ describe('"Bake again"', () => {
 
   it('opens generic mode and says so if the recipe has left the catalog', async () => {
     device.server.catalog.recipes = SERVER_RECIPES.filter(({ id }) => id !== 'pan')
-    await openSummary({ recipeId: 'pan', inputs: INPUTS })
+    await launchAndOpenSummary({ recipeId: 'pan', inputs: INPUTS })
 
     await pressControl('Bake again')
 
@@ -87,7 +86,8 @@ describe('"Bake again"', () => {
   })
 
   it('restores 71 °F as 71 °F', async () => {
-    await openCalculator(seedPrefs({ tempUnit: 'F' }))
+    await device.launchApp(seedPrefs({ tempUnit: 'F' }))
+    await pressControl('Calculator')
     await enterText('Room temperature', '71')
     await pressControls(['Start bake with these amounts', 'More options', 'Abandon bake', 'Abandon bake', 'Calculator'])
     await enterText('Room temperature', '60')

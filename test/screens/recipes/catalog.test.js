@@ -1,17 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 
 import bundledCatalog from '../../../app/catalog/generated/bundledCatalog.json'
-import fakeCatalog from '../../../dev/fakeServer/catalog.json'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
 import { setLocalization } from '../../fakes/fakeLocalization'
+import { MINIMAL_RECIPE } from '../../support/domainFixtures'
+import { DAY_MS } from '../../support/durations'
+import { getButton, getHeading, queryButton } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
 import { advanceTime, openRecipe, pressControl, pullToRefresh, startBake } from '../../support/userActions'
-import { DAY_MS } from '../fixtures'
-import { getButton, getHeading, queryButton } from '../queries'
 import { BUNDLED_TITLES, listRecipeTitles, SERVER_TITLES } from './recipeTitles'
-
-/** Has only the required fields, and one untimed step. */
-const MINIMAL_RECIPE = fakeCatalog.recipes.find(({ id }) => id === 'napoletana')
 
 let device
 

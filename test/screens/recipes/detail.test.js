@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native'
 
 import { seedPrefs } from '../../../dev/seeds/seeds'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
-import { launchApp } from '../../support/TestDevice'
+import { HOUR_MS } from '../../support/durations'
+import { launchApp } from '../../support/launch'
+import { getImageSources, listButtonLabels } from '../../support/queries'
 import { advanceTime, openRecipe, pressControl } from '../../support/userActions'
-import { HOUR_MS } from '../fixtures'
-import { getImageSources, listButtonLabels } from '../queries'
 
 const [NAPOLETANA] = SERVER_RECIPES
 

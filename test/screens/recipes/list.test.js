@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
+import { getButton, getImageSources } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
 import { advanceTime, loadTopImage, pressControl, pullToRefresh } from '../../support/userActions'
-import { getButton, getImageSources } from '../queries'
 import { BUNDLED_TITLES, listRecipeTitles, SERVER_TITLES } from './recipeTitles'
 
 const DOWNLOAD_MESSAGE = 'Recipes need one connection to download'
 
-async function openRecipes(serverSettings) {
+async function launchAndOpenRecipes(serverSettings) {
   const device = new TestDevice()
   Object.assign(device.server, serverSettings)
   await device.launchApp()
@@ -18,14 +18,14 @@ async function openRecipes(serverSettings) {
 
 describe('cards', () => {
   it('lists every catalog recipe with no download message', async () => {
-    await openRecipes()
+    await launchAndOpenRecipes()
 
     expect(listRecipeTitles()).toEqual(SERVER_TITLES)
     expect(screen.queryByText(DOWNLOAD_MESSAGE)).toBeNull()
   })
 
   it('shows the title, difficulty, style, time range and hydration', async () => {
-    await openRecipes()
+    await launchAndOpenRecipes()
 
     expect(getButton(/^Napoletana,/)).toHaveTextContent(
       ['Napoletana', 'Medium', 'Neapolitan', '8–48 h', '62 %'].join(''),
@@ -33,13 +33,13 @@ describe('cards', () => {
   })
 
   it('shows the placeholder for an image that has not loaded', async () => {
-    await openRecipes()
+    await launchAndOpenRecipes()
 
     expect(getImageSources(getButton(/^Pan Pizza,/))).toEqual([expect.stringContaining('dough-ball')])
   })
 
   it('loads a root-relative image from the server', async () => {
-    await openRecipes()
+    await launchAndOpenRecipes()
     const card = getButton(/^Pan Pizza,/)
 
     await loadTopImage(card)
@@ -48,7 +48,7 @@ describe('cards', () => {
   })
 
   it('shows the image of a bundled recipe offline', async () => {
-    await openRecipes({ networkState: 'offline' })
+    await launchAndOpenRecipes({ networkState: 'offline' })
 
     expect(getImageSources(getButton(/^Napoletana,/))).toEqual([expect.stringContaining('napoletana')])
   })
@@ -59,7 +59,7 @@ describe('filters', () => {
     ['Same day (<12 h)', ['Same Day', 'Type 405 Flour', 'After Work']],
     ['Long ferment', ['Napoletana', 'Pan Pizza', 'New York']],
   ])('selects "%s" by recommended rise time', async (filter, expectedTitles) => {
-    await openRecipes()
+    await launchAndOpenRecipes()
 
     await pressControl(filter, 'radio')
 
@@ -68,7 +68,7 @@ describe('filters', () => {
   })
 
   it('leads from an empty filter back to all recipes', async () => {
-    await openRecipes({ catalog: { version: 3, recipes: SERVER_RECIPES.slice(0, 1) } })
+    await launchAndOpenRecipes({ catalog: { version: 3, recipes: SERVER_RECIPES.slice(0, 1) } })
     await pressControl('Same day (<12 h)', 'radio')
     expect(screen.getByText('No recipes like that yet.')).toBeVisible()
 
@@ -80,7 +80,7 @@ describe('filters', () => {
 
 describe('before the first download', () => {
   it('shows the bundled recipes ahead of the loading indicator', async () => {
-    await openRecipes({ networkState: 'unresponsive' })
+    await launchAndOpenRecipes({ networkState: 'unresponsive' })
 
     expect(listRecipeTitles()).toEqual(BUNDLED_TITLES)
     expect(screen.root).toHaveTextContent(/Type 405 Flour.*Looking for more recipes…/)
@@ -88,7 +88,7 @@ describe('before the first download', () => {
   })
 
   it('shows the download message after the 10 s timeout', async () => {
-    await openRecipes({ networkState: 'unresponsive' })
+    await launchAndOpenRecipes({ networkState: 'unresponsive' })
     await advanceTime(9000)
     expect(screen.queryByText(DOWNLOAD_MESSAGE)).toBeNull()
 
@@ -98,20 +98,20 @@ describe('before the first download', () => {
   })
 
   it('shows the download message and Retry above the bundled recipes when offline', async () => {
-    await openRecipes({ networkState: 'offline' })
+    await launchAndOpenRecipes({ networkState: 'offline' })
 
     expect(screen.root).toHaveTextContent(/Recipes need one connection to download.*Retry.*Napoletana/)
     expect(listRecipeTitles()).toEqual(BUNDLED_TITLES)
   })
 
   it.each([404, 500])('shows the download message after status %i', async status => {
-    await openRecipes({ forcedResponse: { status, data: '' } })
+    await launchAndOpenRecipes({ forcedResponse: { status, data: '' } })
 
     expect(screen.getByText(DOWNLOAD_MESSAGE)).toBeVisible()
   })
 
   it('downloads the catalog on Retry', async () => {
-    const device = await openRecipes({ networkState: 'offline' })
+    const device = await launchAndOpenRecipes({ networkState: 'offline' })
     device.server.networkState = 'online'
 
     await pressControl('Retry')
@@ -121,7 +121,7 @@ describe('before the first download', () => {
   })
 
   it('keeps the download message when Retry fails', async () => {
-    await openRecipes({ networkState: 'offline' })
+    await launchAndOpenRecipes({ networkState: 'offline' })
 
     await pressControl('Retry')
 
@@ -131,7 +131,7 @@ describe('before the first download', () => {
 
 describe('pull to refresh', () => {
   it('shows newly published recipes', async () => {
-    const device = await openRecipes({ catalog: { version: 3, recipes: SERVER_RECIPES.slice(0, 4) } })
+    const device = await launchAndOpenRecipes({ catalog: { version: 3, recipes: SERVER_RECIPES.slice(0, 4) } })
     device.server.catalog = { version: 4, recipes: SERVER_RECIPES }
 
     await pullToRefresh()
@@ -140,7 +140,7 @@ describe('pull to refresh', () => {
   })
 
   it('reports a failure and keeps the recipes', async () => {
-    const device = await openRecipes()
+    const device = await launchAndOpenRecipes()
     device.server.networkState = 'offline'
 
     await pullToRefresh()

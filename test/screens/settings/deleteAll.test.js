@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../../dev/seeds/seeds'
+import { launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getButton, getHeading, getInputValues, HOME_HINT } from '../../support/queries'
 import { readStoredValue } from '../../support/storedState'
-import { launchApp } from '../../support/TestDevice'
 import { openRecipe, pressControl, pressControls } from '../../support/userActions'
-import { HOME_HINT, STEP } from '../fixtures'
-import { getButton, getHeading, getInputValues } from '../queries'
 
 async function requestDeleteAll(prefs) {
   const device = await launchApp({

@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native'
 
 import { seedCalculator } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
-import { launchApp } from '../../support/TestDevice'
+import { launchAndStartTimer, launchApp } from '../../support/launch'
+import { STEP } from '../../support/napoletanaSteps'
+import { getInputValues } from '../../support/queries'
 import { pressControl, pressControls } from '../../support/userActions'
-import { STEP } from '../fixtures'
-import { startTimer } from '../guide/startTimer'
-import { getInputValues } from '../queries'
 
 describe('temperature unit', () => {
   it.each([
@@ -50,7 +49,7 @@ describe('notifications turned off', () => {
   let device
 
   beforeEach(async () => {
-    device = await startTimer(STEP.rest)
+    device = await launchAndStartTimer(STEP.rest)
     await pressControls(['Back', 'Settings'])
     await pressControl('Notifications', 'switch')
   })

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
+import { STEP } from '../../support/napoletanaSteps'
 import { TestDevice } from '../../support/TestDevice'
 import { openRecipe, pressControl, pressControls, startBake } from '../../support/userActions'
-import { STEP } from '../fixtures'
 
 const INSTALL_ID = '11111111-1111-4111-8111-111111111111'
 

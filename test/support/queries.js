@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
+/** Shown only on Home with no active bake and no history. */
+export const HOME_HINT = 'Good pizza starts with dough.'
+
 export function getButton(name) {
   return screen.getByRole('button', { name })
 }
@@ -11,6 +14,11 @@ export function queryButton(name) {
 
 export function getHeading(name) {
   return screen.getByRole('heading', { name })
+}
+
+/** Returns the native elements of `type`, for those that have no role or label. */
+export function getHostElements(type) {
+  return screen.container.queryAll(element => element.type === type)
 }
 
 /** Returns the labels of the buttons that match `name`, in order, with plain spaces for no-break ones. */

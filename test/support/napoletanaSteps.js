@@ -1,9 +1,2 @@
-export const MINUTE_MS = 60_000
-export const HOUR_MS = 60 * MINUTE_MS
-export const DAY_MS = 24 * HOUR_MS
-
 /** Step indexes of Napoletana, the default recipe of the seeds. `rest` takes 30 minutes and `bake` 5. */
 export const STEP = { mix: 0, firstRest: 1, knead: 2, rest: 3, fold: 4, bulk: 5, ball: 6, proof: 7, oven: 8, bake: 11 }
-
-/** Shown only on Home with no active bake and no history. */
-export const HOME_HINT = 'Good pizza starts with dough.'

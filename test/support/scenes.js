@@ -1,5 +1,5 @@
 import { seedActiveBake, seedCalculator, seedHistory } from '../../dev/seeds/seeds'
-import { STEP } from './fixtures'
+import { STEP } from './napoletanaSteps'
 
 // Every screen, sheet and dialog, as `[name, storageEntries, labels of the buttons that lead to it]`.
 const HISTORY = seedHistory([{ rating: 4 }])
