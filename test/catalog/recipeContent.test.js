@@ -2,6 +2,7 @@ import basicDough from '../../app/catalog/basicDough.json'
 import { scaleStepDurations } from '../../app/domain/schedule'
 import { Formatter } from '../../app/i18n/Formatter'
 import { SERVER_RECIPES } from '../../dev/seeds/serverRecipes'
+import manifest from '../../server/panetto_server/catalog_manifest.json'
 
 const RECIPE_FIELDS = ['title', 'description', 'flourName', 'flourAdvice', 'equipment', 'toppings']
 const STEP_FIELDS = ['title', 'text', 'readinessText', 'troubleshootingText']
@@ -9,6 +10,10 @@ const STEP_FIELDS = ['title', 'text', 'readinessText', 'troubleshootingText']
 function listPlaceholders(text) {
   return [...new Set(text.match(/\{\{.*?\}\}/g))].sort().join()
 }
+
+it('lists every recipe of the manifest in SERVER_RECIPES', () => {
+  expect(SERVER_RECIPES.map(({ id }) => id)).toEqual(manifest.recipeIds)
+})
 
 describe.each([...SERVER_RECIPES, basicDough])('$title', recipe => {
   const textFields = [
