@@ -27,28 +27,35 @@ describe('cached copy', () => {
     await pressControl('Recipes')
   })
 
-  it.each([
+  describe.each([
     ['a 10 s timeout', { networkState: 'unresponsive' }],
     ['a rejected connection', { networkState: 'offline' }],
     ['status 404', { forcedResponse: { status: 404, data: '{"detail":"Not Found"}' } }],
     ['status 500', { forcedResponse: { status: 500, data: 'Internal Server Error' } }],
     ['HTML with status 200', { forcedResponse: { status: 200, data: '<html>Sign in to Wi-Fi</html>' } }],
     ['truncated JSON', { forcedResponse: { status: 200, data: '{"version":9,"recipes":[{"id":"napo' } }],
-  ])('survives %s, also after a restart 30 days later', async (_, serverSettings) => {
-    Object.assign(device.server, serverSettings)
+  ])('after a refresh that fails with %s', (_, serverSettings) => {
+    beforeEach(async () => {
+      Object.assign(device.server, serverSettings)
+      await pullToRefresh()
+      await advanceTime(10_000)
+    })
 
-    await pullToRefresh()
-    await advanceTime(10_000)
-    expect(screen.getByText('Couldn’t check for new recipes')).toBeVisible()
-    expect(listRecipeTitles()).toEqual(SERVER_TITLES)
+    it('is listed with a notice', () => {
+      expect(screen.getByText('Couldn’t check for new recipes')).toBeVisible()
+      expect(listRecipeTitles()).toEqual(SERVER_TITLES)
+    })
 
-    await device.restartApp({ downtimeMs: 30 * DAY_MS })
-    await pressControl('Recipes')
-    expect(listRecipeTitles()).toEqual(SERVER_TITLES)
-    expect(queryButton('Retry')).toBeNull()
+    it('is listed with no notice after a restart 30 days later', async () => {
+      await device.restartApp({ downtimeMs: 30 * DAY_MS })
+      await pressControl('Recipes')
+
+      expect(listRecipeTitles()).toEqual(SERVER_TITLES)
+      expect(queryButton('Retry')).toBeNull()
+    })
   })
 
-  it('survives a launch that fails to read it', async () => {
+  it('is kept by a launch that fails to read it', async () => {
     device.server.networkState = 'offline'
     device.storageFaults.unreadableKeyPattern = /catalogCache/
     await device.restartApp()
@@ -100,7 +107,7 @@ describe('recipe with only the required fields', () => {
   it.each([
     [48, '24 h'],
     [12, '12 h'],
-  ])('with a longest rise of %i h recommends %s at 20 °C', async (maxRiseH, expectedRiseTime) => {
+  ])('with a maxRiseH of %i h recommends %s at 20 °C', async (maxRiseH, expectedRiseTime) => {
     await launchWithCatalog([{ ...MINIMAL_RECIPE, maxRiseH }])
 
     await openRecipe('Napoletana')
@@ -130,7 +137,7 @@ describe('recipe with only the required fields', () => {
   })
 })
 
-describe('update in mid-bake', () => {
+describe('update during an active bake', () => {
   it('changes nothing in that bake', async () => {
     await device.launchApp()
     await startBake('Napoletana')

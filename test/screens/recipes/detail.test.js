@@ -51,7 +51,7 @@ describe('Napoletana', () => {
     expect(screen.getByText(/^Weigh out the dough: 4 × 250 g\./)).toBeVisible()
   })
 
-  it('says so when a catalog update withdraws it', async () => {
+  it('is replaced by a message when a catalog update removes it', async () => {
     device.server.catalog = { version: 4, recipes: SERVER_RECIPES.slice(1) }
 
     await device.suspendApp(HOUR_MS)
