@@ -7,14 +7,14 @@ export function FakePager({ ref, initialPage, onPageSelected, children }) {
   const [wasAnimated, setWasAnimated] = useState(null)
   const emitPageSelected = useEffectEvent(() => onPageSelected({ nativeEvent: { position } }))
 
-  function turnPage(pageIndex, isAnimated) {
+  function selectPage(pageIndex, isAnimated) {
     setPosition(pageIndex)
     setWasAnimated(isAnimated)
   }
 
   useImperativeHandle(ref, () => ({
-    setPage: pageIndex => turnPage(pageIndex, true),
-    setPageWithoutAnimation: pageIndex => turnPage(pageIndex, false),
+    setPage: pageIndex => selectPage(pageIndex, true),
+    setPageWithoutAnimation: pageIndex => selectPage(pageIndex, false),
   }))
   useEffect(() => emitPageSelected(), [position])
 

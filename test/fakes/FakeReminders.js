@@ -11,12 +11,12 @@ export class FakeReminders {
   #listeners = new Set()
   #initialResponse = null
 
-  /** The reminders whose time has not come. */
+  /** The reminders whose `endsAt` is in the future. */
   get pendingReminders() {
     return [...this.#remindersById.values()].filter(({ endsAt }) => Date.parse(endsAt) > Date.now())
   }
 
-  /** The reminders that have rung, and have been neither tapped nor dismissed. */
+  /** The reminders whose `endsAt` has passed, and that have been neither tapped nor dismissed. */
   get deliveredReminders() {
     return [...this.#remindersById.values()].filter(({ endsAt }) => Date.parse(endsAt) <= Date.now())
   }

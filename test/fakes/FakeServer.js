@@ -5,7 +5,7 @@ import { SERVER_RECIPES } from '../../dev/seeds/serverRecipes'
 /** The server, as an axios adapter beneath the real `ApiClient`. */
 export class FakeServer {
   catalog = { version: 3, recipes: SERVER_RECIPES }
-  /** 'online', 'offline' (the connection is rejected) or 'unresponsive' (no answer until the client aborts) */
+  /** 'online', 'offline' (the connection is rejected) or 'unresponsive' (no response until the client aborts) */
   networkState = 'online'
   /** A `{ status, data }` that replaces the response to every request, or null. */
   forcedResponse = null

@@ -82,7 +82,7 @@ describe('with a corrupt value', () => {
     device = await launchApp({ ...seedHistory([{}]), activeBake: '{"id":' })
   })
 
-  it('says so, opens the rest and does not overwrite the value', async () => {
+  it('shows a notice, loads the other values and does not overwrite it', async () => {
     expect(screen.getByText(/^Some saved data was damaged/)).toBeVisible()
     expect(getHeading('Your last bake')).toBeVisible()
     expect(await AsyncStorage.getItem('activeBake')).toBe('{"id":')

@@ -62,7 +62,7 @@ describe.each([
   })
 })
 
-it('leaves a browsed page and an open sheet', async () => {
+it('closes an open sheet and returns the pager to the current step', async () => {
   await swipeToStep(STEP.bake)
   await pressControl('Ingredients')
 

@@ -22,7 +22,7 @@ beforeEach(() => {
   device = new HeadlessDevice()
 })
 
-async function describeState({ preferencesStore, calculatorStore, bakeStore, historyStore, hasCorruptValue }) {
+async function readState({ preferencesStore, calculatorStore, bakeStore, historyStore, hasCorruptValue }) {
   const latestRating = historyStore.bakes[0]?.rating
   await historyStore.loadAll()
   return {
@@ -57,7 +57,7 @@ describe.each([
     it('affects only that value', async () => {
       const rootStore = await device.launchApp(entries)
 
-      expect(await describeState(rootStore)).toEqual({ ...INTACT_STATE, ...expectedChanges })
+      expect(await readState(rootStore)).toEqual({ ...INTACT_STATE, ...expectedChanges })
     })
 
     it('is still stored after a launch, as is every other key', async () => {
@@ -85,5 +85,5 @@ it('replaces only the corrupt value once the user has acknowledged it', async ()
 
   await rootStore.discardCorruptValues()
 
-  expect(await describeState(await device.launchApp())).toEqual({ ...INTACT_STATE, pizzaCount: 4 })
+  expect(await readState(await device.launchApp())).toEqual({ ...INTACT_STATE, pizzaCount: 4 })
 })

@@ -63,7 +63,7 @@ it.each([
   ['a debounced save', () => rootStore.calculatorStore.fields.hydrationPct.dragTo(70)],
   ['a step change', () => rootStore.bakeStore.completeStep(STEP.rest)],
   ['the queueing of an event', () => rootStore.analytics.track('recipe_opened')],
-])('leaves nothing behind when it overlaps %s', async (_, startAction) => {
+])('removes all user data when it overlaps %s', async (_, startAction) => {
   startAction()
 
   await rootStore.deleteAllData()
@@ -75,7 +75,7 @@ it.each([
 it.each([
   ['succeeds', () => Promise.resolve()],
   ['fails', () => Promise.reject(new Error('Network Error'))],
-])('leaves no event behind when an overlapping upload %s', async (_, postEvents) => {
+])('removes the event queue when an overlapping upload %s', async (_, postEvents) => {
   device.apiClient.postEvents = postEvents
   const resumeUpload = suspendCalls(device.apiClient, 'postEvents')
   rootStore.analytics.flush()

@@ -13,7 +13,7 @@ const IDLE_REST = { ...NO_BAKE, bake: 'Napoletana, step 3', timer: 'idle, 1800 s
 const RUNNING_REST = { ...IDLE_REST, timer: 'running, 1200 s', reminders: ['step 3 in 1200 s'] }
 const ABANDONED = { ...NO_BAKE, history: ['abandoned'] }
 
-async function relaunchAndDescribe(device) {
+async function relaunchAndReadState(device) {
   device.storageFaults.reset()
   const { bakeStore, historyStore } = await device.launchApp()
   await historyStore.loadAll()
@@ -41,7 +41,7 @@ async function collectStatesAfterKills({ entries, arrange, act }) {
     await flushPromises()
     hasKilled = device.storageFaults.hasKilled
 
-    const state = await relaunchAndDescribe(device)
+    const state = await relaunchAndReadState(device)
     statesByJson.set(JSON.stringify(state), state)
   }
   return [...statesByJson.values()]

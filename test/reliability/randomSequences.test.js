@@ -6,7 +6,7 @@ import { HeadlessDevice } from '../support/HeadlessDevice'
 import { actionArbitrary } from './bakeActions'
 import { BakeModel } from './BakeModel'
 
-/** `<action>:<timer status before it>`. Sequences that never reach these would prove little. */
+/** `<action>:<timer status before it>`. Each must occur at least `MIN_TRANSITION_COUNT` times. */
 const REQUIRED_TRANSITIONS = [
   'startTimer:paused',
   'pauseTimer:expired',

@@ -24,7 +24,7 @@ describe('on first launch', () => {
     ['Calculator', 'Basic dough'],
     ['History', 'History'],
     ['Settings', 'Settings'],
-  ])('leads from "%s" to the screen "%s"', async (label, expectedHeading) => {
+  ])('navigates on "%s" to the screen "%s"', async (label, expectedHeading) => {
     await launchApp()
 
     await pressControl(label)
@@ -51,13 +51,13 @@ describe('with an active bake', () => {
     expect(listButtonLabels()).toEqual(['Settings', 'Continue', 'Start a bake', 'Recipes', 'Calculator', 'History'])
   })
 
-  it('says that an idle timer has not started', async () => {
+  it('shows that an idle timer has not started', async () => {
     await launchWithActiveBake()
 
     expect(screen.getByText("Your timer hasn't started")).toBeVisible()
   })
 
-  it('shows a paused timer standing still', async () => {
+  it('does not count down a paused timer', async () => {
     await launchWithActiveBake({ remainingSec: 600, isPaused: true })
 
     await advanceTime(3000)
@@ -66,7 +66,7 @@ describe('with an active bake', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('10:00')
   })
 
-  it('says what is due once the timer expires', async () => {
+  it('shows the upcoming stage once the timer expires', async () => {
     await launchWithActiveBake({ remainingSec: 2 })
 
     await advanceTime(2000)

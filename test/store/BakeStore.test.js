@@ -88,8 +88,8 @@ it.each([
   [true, 'on an untimed step', { stepIndex: STEP.mix }],
   [true, 'with 14:59 left', { stepIndex: STEP.rest, remainingSec: 899 }],
   [false, 'with 15:00 left', { stepIndex: STEP.rest, remainingSec: 900 }],
-])('sets shouldKeepScreenAwake to %s %s', async (expected, _, position) => {
-  const bakeStore = await loadBakeStore(seedActiveBake(position))
+])('sets shouldKeepScreenAwake to %s %s', async (shouldKeepAwake, _, description) => {
+  const bakeStore = await loadBakeStore(seedActiveBake(description))
 
-  expect(bakeStore.shouldKeepScreenAwake).toBe(expected)
+  expect(bakeStore.shouldKeepScreenAwake).toBe(shouldKeepAwake)
 })

@@ -51,7 +51,7 @@ it('resets to generic mode with the default yeast type', async () => {
   expect(calculatorStore.settings).toMatchObject({ hydrationPct: 65, yeastType: 'instant', lastRecipeId: null })
 })
 
-it('takes a new default yeast type', async () => {
+it('applies a new default yeast type', async () => {
   await rootStore.setDefaultYeastType('active_dry')
 
   expect(await readStoredValue('calcSettings')).toMatchObject({ yeastType: 'active_dry' })

@@ -30,7 +30,7 @@ it.each([
   ['Room temperature', '26', 'Fresh yeast: 0.38 g'],
   ['Rise time', '8', 'Fresh yeast: 2.2 g'],
   ['Rise time', '8.5', 'Fresh yeast: 2.0 g'],
-])('follows %s typed as "%s" at once with "%s"', async (label, text, expectedAmount) => {
+])('recalculates while %s is typed as "%s", to "%s"', async (label, text, expectedAmount) => {
   await launchAndOpenCalculator()
 
   await typeText(label, text)
@@ -43,7 +43,7 @@ it.each([
   ['Hydration', '70', 70.00000190734863, 'Water: 404 g'],
   ['Salt', '2.3', 23, 'Salt: 13.7 g'],
   ['Room temperature', '26', 26, 'Fresh yeast: 0.38 g'],
-])('follows a drag of %s to %s', async (label, expectedValue, tick, expectedAmount) => {
+])('recalculates during a drag of %s to %s', async (label, expectedValue, tick, expectedAmount) => {
   await launchAndOpenCalculator()
 
   await dragSlider(`${label} slider`, tick)
@@ -65,7 +65,7 @@ it.each([
   expect(screen.getByLabelText('Flour: 595 g')).toBeVisible()
 })
 
-it('writes amounts with a decimal comma in German', async () => {
+it('formats amounts with a decimal comma in German', async () => {
   setLocalization({ languageTag: 'de-DE' })
   await launchApp()
   await pressControl('Rechner')

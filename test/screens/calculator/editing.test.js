@@ -51,7 +51,7 @@ describe('limits', () => {
 })
 
 describe('typing', () => {
-  it('takes 280 digit by digit without clamping', async () => {
+  it('accepts 280 digit by digit without clamping', async () => {
     await launchAndOpenCalculator()
 
     for (const text of ['2', '28', '280']) {

@@ -19,7 +19,7 @@ async function restartAndOpenCalculator(device) {
   await pressControl('Calculator')
 }
 
-it('keeps the recipe, a step, the yeast type and a focused field after a force-quit', async () => {
+it('keeps the recipe, a stepper value, the yeast type and a focused field after a force-quit', async () => {
   const device = await launchApp()
   await openRecipe('Pan Pizza')
   await pressControl('Calculate')
@@ -37,7 +37,7 @@ it('keeps the recipe, a step, the yeast type and a focused field after a force-q
 it.each([
   ['on release', () => releaseSlider('Hydration slider')],
   ['when the app leaves the foreground', device => device.setAppState('background')],
-  ['when the thumb rests', () => advanceTime(1000)],
+  ['after the debounce delay', () => advanceTime(1000)],
 ])('saves a drag %s', async (_, endDrag) => {
   const device = await launchAndOpenCalculator()
   await dragSlider('Hydration slider', 72)

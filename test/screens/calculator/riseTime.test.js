@@ -24,13 +24,13 @@ describe('warnings', () => {
   it.each([
     ['slower', { roomTempC: 4, riseHours: 4 }],
     ['faster', { roomTempC: 30, riseHours: 72 }],
-  ])('says at a yeast clamp that the dough will be %s than the timer', async (expectedWord, inputs) => {
+  ])('warns at a yeast clamp that the dough will be %s than the timer', async (expectedWord, inputs) => {
     await launchAndOpenCalculator(seedCalculator(null, inputs))
 
     expect(screen.getByText(`the dough will be ${expectedWord} than the timer`, { exact: false })).toBeVisible()
   })
 
-  it('says how long the steps take when the rise time is too short for them', async () => {
+  it('shows the duration of the steps when the rise time is too short for them', async () => {
     await launchAndOpenCalculator(seedCalculator('napoletana', { riseHours: 1 }))
 
     expect(screen.getByText(/Their timers take 1 h 45 min\./)).toBeVisible()
@@ -60,7 +60,7 @@ describe('schedule at 9:41', () => {
     expect(screen.getByText(/^At night: shape the balls at 0?3:58$/)).toBeVisible()
   })
 
-  it('follows the rise time, and names no night step when there is none', async () => {
+  it('updates with the rise time, and names no night step when there is none', async () => {
     await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     await typeText('Rise time', '8')
@@ -69,7 +69,7 @@ describe('schedule at 9:41', () => {
     expect(screen.queryByText(/^At night/)).toBeNull()
   })
 
-  it('moves with the clock', async () => {
+  it('updates each minute', async () => {
     await launchAndOpenCalculator(seedCalculator('napoletana'))
 
     await advanceTime(MINUTE_MS)

@@ -16,13 +16,13 @@ jest.mock('expo-keep-awake', () => ({
   },
 }))
 
-it('keeps the screen awake on an untimed step', async () => {
+it('holds a wake lock on an untimed step', async () => {
   await launchApp(seedActiveBake({ stepIndex: STEP.fold }))
 
   expect(mockWakeLockCount).toBe(1)
 })
 
-it('keeps the screen awake once under 15 minutes are left', async () => {
+it('holds a wake lock once under 15 minutes are left', async () => {
   await launchApp(seedActiveBake({ stepIndex: STEP.bulk, remainingSec: 15 * 60 }))
   expect(mockWakeLockCount).toBe(0)
 
@@ -34,7 +34,7 @@ it('keeps the screen awake once under 15 minutes are left', async () => {
 it.each([
   ['during a long rise', 'Next: First rise'],
   ['outside Guide', 'Back'],
-])('lets the screen sleep %s', async (_, label) => {
+])('releases the wake lock %s', async (_, label) => {
   await launchApp(seedActiveBake({ stepIndex: STEP.fold }))
 
   await pressControl(label)

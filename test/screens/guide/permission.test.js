@@ -50,7 +50,7 @@ describe('banner for notifications off in Settings', () => {
     expect(device.reminders.pendingReminders).toEqual([])
   })
 
-  it('leads to the switch that removes it', async () => {
+  it('navigates to the switch that removes it', async () => {
     await pressControl('Settings')
     await pressControl('Notifications', 'switch')
     await pressControl('Back')
@@ -61,7 +61,7 @@ describe('banner for notifications off in Settings', () => {
 })
 
 describe('banner for a denied permission', () => {
-  it('leads to the system settings', async () => {
+  it('opens the system settings', async () => {
     const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'denied' })
 
     await pressControl('Settings')
@@ -83,7 +83,7 @@ describe('banner for a denied permission', () => {
 })
 
 describe('banner for inexact alarms', () => {
-  it('says that the scheduled reminder may be late', async () => {
+  it('warns that the scheduled reminder may be late', async () => {
     const device = await launchAndStartTimer(STEP.rest, { promptAnswer: 'inexact' })
 
     expect(screen.getByText(/^Reminders may be late/)).toBeVisible()

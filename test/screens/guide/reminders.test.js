@@ -17,7 +17,7 @@ describe('of a running timer', () => {
     ['Oven time', 'Napoletana: heat the oven', STEP.proof],
     ['Dough ready to stretch', 'Napoletana: stretch', STEP.oven],
     ['Check your pizza', 'Napoletana: bake', STEP.bake],
-  ])('reads "%s" above "%s"', async (title, body, stepIndex) => {
+  ])('has the title "%s" and the body "%s"', async (title, body, stepIndex) => {
     const device = await launchAndStartTimer(stepIndex)
 
     expect(device.reminders.pendingReminders).toMatchObject([{ stepIndex, message: { title, body } }])
@@ -43,7 +43,7 @@ describe('of a running timer', () => {
     expect(device.reminders.deliveredReminders).toHaveLength(1)
   })
 
-  it('is dismissed by Next once it has rung', async () => {
+  it('is dismissed by Next once it is delivered', async () => {
     const device = await launchAndStartTimer(STEP.rest)
     await device.restartApp({ downtimeMs: HOUR_MS })
 

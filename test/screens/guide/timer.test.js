@@ -54,13 +54,13 @@ describe('started at 30:00', () => {
     expect(device.reminders.pendingReminders).toMatchObject([{ endsAt: '2027-01-09T09:11:00.000Z' }])
   })
 
-  it('catches up on the time spent in the background', async () => {
+  it('subtracts the time spent in the background', async () => {
     await device.suspendApp(12 * MINUTE_MS)
 
     expect(screen.getByRole('timer')).toHaveTextContent('18:00')
   })
 
-  it('stands still with no reminder while paused, also across a restart', async () => {
+  it('keeps its remaining time and has no reminder while paused, also across a restart', async () => {
     await advanceTime(5000)
 
     await pressControl('Pause')
@@ -126,7 +126,7 @@ describe('extensions', () => {
     ['an expired first rise', STEP.bulk, -60, ['+5 min', '+30 min']],
     ['an expired second rise', STEP.proof, -60, ['+5 min', '+30 min']],
     ['the final bake', STEP.bake, -60, ['+1 min', '+5 min']],
-  ])('offers those that suit %s', async (_, stepIndex, remainingSec, expectedLabels) => {
+  ])('offers the extensions of %s', async (_, stepIndex, remainingSec, expectedLabels) => {
     await launchApp(seedActiveBake({ stepIndex, remainingSec }))
 
     expect(listButtonLabels(/^\+/)).toEqual(expectedLabels)

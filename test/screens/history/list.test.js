@@ -22,7 +22,7 @@ function listBakeTitles() {
   return listButtonLabels(/%/).map(label => label.split(',')[0])
 }
 
-it('leads from the empty state to Recipes', async () => {
+it('navigates from the empty state to Recipes', async () => {
   await launchAndOpenHistory()
   expect(screen.getByText('No bakes yet.')).toBeVisible()
 

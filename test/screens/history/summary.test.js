@@ -74,7 +74,7 @@ describe('"Bake again"', () => {
     expect(screen.getByRole('radio', { name: 'Instant dry' })).toBeChecked()
   })
 
-  it('opens generic mode and says so if the recipe has left the catalog', async () => {
+  it('opens generic mode with a notice if the recipe is no longer in the catalog', async () => {
     device.server.catalog.recipes = SERVER_RECIPES.filter(({ id }) => id !== 'pan')
     await launchAndOpenSummary({ recipeId: 'pan', inputs: INPUTS })
 
