@@ -35,6 +35,7 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
                 getOptionLabel={tempUnit => `°${tempUnit}`}
                 value={prefs.tempUnit}
                 onChange={tempUnit => preferencesStore.update({ tempUnit })}
+                style={styles.tempUnitControl}
               />
             </SettingRow>
             <View>
@@ -84,4 +85,5 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl },
+  tempUnitControl: { width: 124 },
 })

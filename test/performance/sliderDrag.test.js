@@ -24,7 +24,9 @@ beforeEach(async () => {
 it('renders no other input during a drag of 100 changes', async () => {
   const { elements } = await recordRenders(dragHydration100Times)
 
-  const inputs = elements.filter(({ type, props }) => ['TextInput', 'RNCSlider'].includes(type) || props.onClick)
+  const inputs = elements.filter(
+    ({ type, props }) => type === 'TextInput' || props.accessibilityRole === 'adjustable' || props.onClick,
+  )
   expect(inputs.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)).toEqual([
     'Hydration',
     'Hydration slider',

@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native'
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
 import { seedActiveBake } from '../../dev/seeds/seeds'
@@ -10,21 +10,22 @@ import { advanceTime, pressControls } from '../support/userActions'
 const MIN_TARGET_SIZE = 48
 const CONTROL_ROLES = ['button', 'radio', 'switch']
 
-// These get their role from the platform, and their width from their container.
-const INPUT_TYPES = ['TextInput', 'RNCSlider']
+// Text fields and sliders get their width from their container.
+const isSlider = ({ props }) => props.accessibilityRole === 'adjustable'
+const isInputElement = element => element.type === 'TextInput' || isSlider(element)
 
 function listControls() {
   return screen.container
-    .queryAll(({ type, props }) => INPUT_TYPES.includes(type) || (props.onClick && props.accessible))
+    .queryAll(element => isInputElement(element) || (element.props.onClick && element.props.accessible))
     .filter(element => !isHiddenFromAccessibility(element))
     .map(element => {
-      const { type, props } = element
+      const { props } = element
       const { minHeight, minWidth } = StyleSheet.flatten(props.style)
       return {
-        isInput: INPUT_TYPES.includes(type),
+        isInput: isInputElement(element),
         label: props['aria-label'] ?? props.accessibilityLabel,
         role: props.role ?? props.accessibilityRole,
-        minHeight: type === 'RNCSlider' ? getSliderHeight(element) : minHeight,
+        minHeight: isSlider(element) ? getSliderHeight(element) : minHeight,
         minWidth: convertToPoints(minWidth),
       }
     })
@@ -34,7 +35,8 @@ function listControls() {
  * The slider library applies `style` to a wrapper that takes no touches. The native view inside is 40 pt high on iOS.
  * On Android it has no height, and fills the wrapper only if that is a row.
  */
-function getSliderHeight(slider) {
+function getSliderHeight(element) {
+  const [slider] = element.queryAll(({ type }) => type === 'RNCSlider')
   const { flexDirection, height, transform = [] } = StyleSheet.flatten(slider.parent.props.style)
   const { scale = 1 } = Object.assign({}, ...transform)
   const stretchedHeight = flexDirection === 'row' ? height : 0
@@ -64,6 +66,20 @@ it.each([...SCREENS, ...OVERLAYS])(
     expect(controls.filter(control => !isAccessible(control))).toEqual([])
   },
 )
+
+it.each([
+  ['increment', '66'],
+  ['decrement', '64'],
+])("applies a screen reader's %s action to a slider", async (actionName, expectedText) => {
+  await launchApp()
+  await pressControls(['Calculator'])
+
+  await fireEvent(screen.getByRole('adjustable', { name: 'Hydration slider' }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  })
+
+  expect(screen.getByLabelText('Hydration')).toHaveDisplayValue(expectedText)
+})
 
 it('changes the label of a countdown only once a minute', async () => {
   await launchApp(seedActiveBake({ stepIndex: STEP.rest, remainingSec: 600 }))

@@ -58,14 +58,18 @@ export async function startBake(recipeTitle) {
   await pressControl('Start bake with these amounts')
 }
 
+function getNativeSlider(label) {
+  return screen.getByRole('adjustable', { name: label }).queryAll(({ type }) => type === 'RNCSlider')[0]
+}
+
 /** Moves a slider's thumb to `tick`, its value divided by its step, and keeps holding it. */
 export async function dragSlider(label, tick) {
-  await fireEvent(screen.getByLabelText(label), 'valueChange', tick)
+  await fireEvent(getNativeSlider(label), 'valueChange', tick)
   await advanceTime(0)
 }
 
 export async function releaseSlider(label) {
-  await fireEvent(screen.getByLabelText(label), 'slidingComplete')
+  await fireEvent(getNativeSlider(label), 'slidingComplete')
   await advanceTime(0)
 }
 

@@ -40,21 +40,31 @@ const FieldSlider = observer(function FieldSlider({ field }) {
   }
 
   return (
-    <Slider
-      accessibilityLabel={t('calculator.slider', { field: t(`field.${field.name}`) })}
-      accessibilityValue={{ text: formatter.formatQuantity(field.value, unit) }}
-      minimumValue={convertToTick(min)}
-      maximumValue={convertToTick(max)}
-      step={1}
-      value={convertToTick(field.value)}
-      onValueChange={handleValueChange}
-      onSlidingComplete={() => calculatorStore.flushPendingSave()}
-      thumbSize={20}
-      thumbTintColor={colors.accent}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.divider}
-      style={styles.slider}
-    />
+    // VoiceOver cannot adjust the library's own element, and TalkBack would read its ticks instead of the value.
+    <View
+      accessible
+      accessibilityRole='adjustable'
+      aria-label={t('calculator.slider', { field: t(`field.${field.name}`) })}
+      aria-valuetext={formatter.formatQuantity(field.value, unit)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={event => field.stepBy(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
+    >
+      <View aria-hidden>
+        <Slider
+          minimumValue={convertToTick(min)}
+          maximumValue={convertToTick(max)}
+          step={1}
+          value={convertToTick(field.value)}
+          onValueChange={handleValueChange}
+          onSlidingComplete={() => calculatorStore.flushPendingSave()}
+          thumbSize={20}
+          thumbTintColor={colors.accent}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.divider}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   )
 })
 

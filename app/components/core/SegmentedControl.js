@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { RADIUS, SPACING } from '../../style/tokens'
 import { Choice } from './Choice'
 
+/** Inside a row, give it a `width` or `flexBasis`. On a phone, its growing segments otherwise take the whole row. */
 export function SegmentedControl({ label, options, getOptionLabel, value, onChange, style }) {
   return (
     <View role='radiogroup' aria-label={label} style={[styles.control, style]}>

@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list'
-import { memo, useLayoutEffect, useRef } from 'react'
+import { memo, useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -13,12 +12,17 @@ import { BakeRow } from './BakeRow'
 export const SwipeableBakeRow = memo(function SwipeableBakeRow({ bake, onDelete }) {
   const { t } = useTranslation()
   const swipeableRef = useRef(null)
-  const [isOpen, setIsOpen] = useRecyclingState(false, [bake.id])
+  const [swipedBakeId, setSwipedBakeId] = useState(null)
+  const isOpen = swipedBakeId === bake.id
+  const hasInheritedSwipe = swipedBakeId !== null && !isOpen
 
   // FlashList recycles this component for another bake, which would inherit an open swipe.
   useLayoutEffect(() => {
+    if (!hasInheritedSwipe) return
     swipeableRef.current.reset()
-  }, [bake.id])
+    // `reset` leaves the tap-to-close gesture enabled, which would swallow presses on the row.
+    swipeableRef.current.close()
+  }, [hasInheritedSwipe])
 
   function requestDelete() {
     swipeableRef.current.close()
@@ -31,8 +35,8 @@ export const SwipeableBakeRow = memo(function SwipeableBakeRow({ bake, onDelete 
       overshootRight={false}
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setSwipedBakeId(bake.id)}
+      onSwipeableClose={() => setSwipedBakeId(null)}
       renderRightActions={() => (
         <View aria-hidden={!isOpen} style={styles.actions}>
           <Touchable aria-label={t('common.delete')} fill='error' onPress={requestDelete} style={styles.deleteAction}>
