@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createQueryClient } from './api/queryClient'
 import { SvgIcon } from './components/core/SvgIcon'
+import { DoubleTapGuardProvider } from './context/DoubleTapGuardContext'
 import { FormatterProvider } from './context/FormatterContext'
 import { PagerContext } from './context/PagerContext'
 import { StoreContext } from './context/StoreContext'
@@ -50,7 +51,9 @@ export function App({ reminders, apiClient, generateId, Pager }) {
                 <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                   <StatusBar style='auto' />
                   <LaunchGate>
-                    <AppNavigator reminders={reminders} />
+                    <DoubleTapGuardProvider>
+                      <AppNavigator reminders={reminders} />
+                    </DoubleTapGuardProvider>
                   </LaunchGate>
                 </PaperProvider>
               </FormatterProvider>

@@ -5,15 +5,15 @@ import { API_URL } from './support/environment'
 import { launchApp } from './support/launchApp'
 import { getButton, getHeading, getTextField } from './support/locators'
 import { test } from './support/test'
-import { pressButtons, pressGuideButton } from './support/userActions'
+import { pressButtons, pressGuardedButton } from './support/userActions'
 
 async function advanceToStep(page, title) {
-  await pressGuideButton(page, `Next: ${title}`)
+  await pressGuardedButton(page, `Next: ${title}`)
   await expect(getHeading(page, title)).toBeInViewport({ ratio: 1 })
 }
 
 async function runTimer(page, durationMin, expectedAlert, startLabel = 'Start timer') {
-  await pressGuideButton(page, startLabel)
+  await pressGuardedButton(page, startLabel)
   await advanceClock(page, durationMin - 1)
   await expect(page.getByRole('timer')).toHaveText('1:00')
   await advanceClock(page, 1)
@@ -31,7 +31,7 @@ test('guides a Napoletana from first launch to a saved, rated bake', async ({ pa
     for (const amount of ['Flour: 595 g', 'Water: 387 g', 'Salt: 17.8 g', 'Fresh yeast: 0.72 g']) {
       await expect(page.getByLabel(amount)).toBeVisible()
     }
-    await pressButtons(page, 'Start bake with these amounts')
+    await pressGuardedButton(page, 'Start bake with these amounts')
     await expect(getHeading(page, 'Mix')).toBeVisible()
   })
 
@@ -46,7 +46,7 @@ test('guides a Napoletana from first launch to a saved, rated bake', async ({ pa
 
   await test.step('reload during the first rise', async () => {
     await advanceToStep(page, 'First rise')
-    await pressGuideButton(page, 'Start timer')
+    await pressGuardedButton(page, 'Start timer')
     await expect(page.getByRole('timer')).toHaveText('17:05:00')
     await advanceClock(page, 600)
     await page.reload()
@@ -69,14 +69,14 @@ test('guides a Napoletana from first launch to a saved, rated bake', async ({ pa
   await test.step('bake four pizzas', async () => {
     await advanceToStep(page, 'Bake')
     for (const pizzaNumber of [1, 2, 3, 4]) {
-      if (pizzaNumber > 1) await pressGuideButton(page, 'Next pizza')
+      if (pizzaNumber > 1) await pressGuardedButton(page, 'Next pizza')
       await runTimer(page, 5, 'Check your pizza', `Start timer for pizza ${pizzaNumber}`)
     }
     await expect(getButton(page, 'Next pizza')).toBeHidden()
   })
 
   await test.step('rate and save the bake', async () => {
-    await pressGuideButton(page, 'Finish bake')
+    await pressGuardedButton(page, 'Finish bake')
     await page.getByRole('radio', { name: '4 stars' }).click()
     await getTextField(page, 'Note').fill('Light rim, crisp base.')
     await pressButtons(page, 'Save bake')

@@ -5,13 +5,13 @@ import { advanceClock } from './support/clock'
 import { launchApp } from './support/launchApp'
 import { getButton, getHeading } from './support/locators'
 import { test } from './support/test'
-import { pressButtons, pressGuideButton } from './support/userActions'
+import { pressButtons, pressGuardedButton } from './support/userActions'
 
 const REMINDER_LABEL = 'Dough ready to fold Napoletana: fold'
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page, { storage: seedActiveBake({ stepIndex: 3 }) })
-  await pressGuideButton(page, 'Start timer')
+  await pressGuardedButton(page, 'Start timer')
 })
 
 test('shows the reminder when the timer expires, and no earlier', async ({ page }) => {

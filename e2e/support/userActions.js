@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '../../app/hooks/useDoubleTapGuard'
+import { DOUBLE_TAP_INTERVAL_MS } from '../../app/context/DoubleTapGuardContext'
 import { getButton } from './locators'
 
 export async function pressButtons(page, ...names) {
@@ -6,7 +6,7 @@ export async function pressButtons(page, ...names) {
 }
 
 /** Also runs the double-tap guard's timeout, so that the next press is accepted. Requires `launchApp`'s clock. */
-export async function pressGuideButton(page, name) {
+export async function pressGuardedButton(page, name) {
   await getButton(page, name).click()
   await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS)
 }

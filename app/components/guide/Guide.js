@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react'
 
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 import { Footer } from '../core/Footer'
 import { Screen } from '../core/Screen'
 import { FinishSheet } from './FinishSheet'
@@ -14,7 +13,6 @@ import { StepPage } from './StepPage'
 import { StepPager } from './StepPager'
 
 export function Guide({ bake, hasEnded }) {
-  const guardPress = useDoubleTapGuard()
   const pagerRef = useRef(null)
   const showStep = stepIndex => pagerRef.current.showPage(stepIndex)
   const [viewedIndex, setViewedIndex] = useState(bake.currentStep)
@@ -45,16 +43,15 @@ export function Guide({ bake, hasEnded }) {
         currentIndex={bake.currentStep}
         viewedIndex={viewedIndex}
         onViewedIndexChange={setViewedIndex}
-        renderPage={step => <StepPage bake={bake} step={step} guardPress={guardPress} />}
+        renderPage={step => <StepPage bake={bake} step={step} />}
       />
       <Footer>
         {viewedIndex === bake.currentStep ? (
-          <CurrentStepActions bake={bake} guardPress={guardPress} onFinish={() => setSheetName('finish')} />
+          <CurrentStepActions bake={bake} onFinish={() => setSheetName('finish')} />
         ) : (
           <OtherStepActions
             bake={bake}
             viewedIndex={viewedIndex}
-            guardPress={guardPress}
             onViewCurrentStep={() => showStep(bake.currentStep)}
           />
         )}

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useDoubleTapGuard } from '../../context/DoubleTapGuardContext'
 import { useFormatter } from '../../context/FormatterContext'
 import { useRootStore } from '../../context/StoreContext'
 import { getNextStep, hasNextPizza, isBakingPizzas } from '../../domain/bake'
@@ -12,8 +13,9 @@ import { Button } from '../core/Button'
 const MIN_WIDTH_FOR_TWO_BUTTONS = 280
 
 /** The footer of the current step. Its main button is primary only once the timer has nothing left to count. */
-export const CurrentStepActions = observer(function CurrentStepActions({ bake, guardPress, onFinish }) {
+export const CurrentStepActions = observer(function CurrentStepActions({ bake, onFinish }) {
   const { t } = useTranslation()
+  const guardPress = useDoubleTapGuard()
   const formatter = useFormatter()
   const { bakeStore } = useRootStore()
   const { timerStatus } = bakeStore
@@ -52,8 +54,9 @@ export const CurrentStepActions = observer(function CurrentStepActions({ bake, g
 })
 
 /** The footer of any other step's page. */
-export function OtherStepActions({ bake, viewedIndex, guardPress, onViewCurrentStep }) {
+export function OtherStepActions({ bake, viewedIndex, onViewCurrentStep }) {
   const { t } = useTranslation()
+  const guardPress = useDoubleTapGuard()
   const { bakeStore } = useRootStore()
 
   return (

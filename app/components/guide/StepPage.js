@@ -22,7 +22,7 @@ import { Troubleshooting } from './Troubleshooting'
 import { UndoNotice } from './UndoNotice'
 import { YeastDilution } from './YeastDilution'
 
-export const StepPage = memo(function StepPage({ bake, step, guardPress }) {
+export const StepPage = memo(function StepPage({ bake, step }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { canPinPanel } = usePinnedLayout()
@@ -33,13 +33,13 @@ export const StepPage = memo(function StepPage({ bake, step, guardPress }) {
   const getText = field => formatter.formatRecipeText(step, field, bake)
   const isCurrent = step.index === bake.currentStep
   const image = <StepImage recipe={bake.recipe} step={step} />
-  const timerCard = isCurrent && isTimedStep(step) && <TimerCard bake={bake} guardPress={guardPress} />
+  const timerCard = isCurrent && isTimedStep(step) && <TimerCard bake={bake} />
 
   return (
     <>
       <View style={styles.scrollArea}>
         <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-          {isCurrent && <UndoNotice guardPress={guardPress} />}
+          {isCurrent && <UndoNotice />}
           {isCurrent && <ReminderBanner />}
           {canPinPanel && image}
           <Row align='baseline'>

@@ -9,7 +9,7 @@ import { Box } from '../core/Box'
 import { Card } from '../core/Card'
 import { TimerControls } from './TimerControls'
 
-export const TimerCard = observer(function TimerCard({ bake, guardPress }) {
+export const TimerCard = observer(function TimerCard({ bake }) {
   const { t } = useTranslation()
   const { bakeStore, reminderStore } = useRootStore()
   const { timerStatus } = bakeStore
@@ -27,7 +27,7 @@ export const TimerCard = observer(function TimerCard({ bake, guardPress }) {
         <TimerDisplay runningLabel={reminderStore.deliveryProblem ? t('timer.ends') : t('timer.reminder')} />
         <TimerProgress />
       </View>
-      <TimerControls bake={bake} timerStatus={timerStatus} guardPress={guardPress} />
+      <TimerControls bake={bake} timerStatus={timerStatus} />
     </Card>
   )
 })

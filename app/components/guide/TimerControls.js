@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useDoubleTapGuard } from '../../context/DoubleTapGuardContext'
 import { useRootStore } from '../../context/StoreContext'
 import { hasNextStep, isBakingPizzas } from '../../domain/bake'
 import { getExtensionOptionsMin } from '../../domain/timer'
@@ -9,8 +10,9 @@ import { playTapHaptic } from '../../services/haptics'
 import { SPACING, TOUCH_TARGET_SIZE } from '../../style/tokens'
 import { Button } from '../core/Button'
 
-export function TimerControls({ bake, timerStatus, guardPress }) {
+export function TimerControls({ bake, timerStatus }) {
   const { t } = useTranslation()
+  const guardPress = useDoubleTapGuard()
   const rootStore = useRootStore()
   const { bakeStore } = rootStore
 

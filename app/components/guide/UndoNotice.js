@@ -1,14 +1,16 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 
+import { useDoubleTapGuard } from '../../context/DoubleTapGuardContext'
 import { useFormatter } from '../../context/FormatterContext'
 import { useRootStore } from '../../context/StoreContext'
 import { getCurrentStep } from '../../domain/bake'
 import { Notice } from '../core/Notice'
 
 /** Has no timeout: it stays until the next action, because a lost 17-hour timer cannot be set again from memory. */
-export const UndoNotice = observer(function UndoNotice({ guardPress }) {
+export const UndoNotice = observer(function UndoNotice() {
   const { t } = useTranslation()
+  const guardPress = useDoubleTapGuard()
   const formatter = useFormatter()
   const { bakeStore } = useRootStore()
   if (!bakeStore.undoState) return null
