@@ -44,7 +44,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/**', 'benchmarks/**'],
+    files: ['test/**'],
     languageOptions: { globals: globals.jest },
   },
   {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 
+import { STEP } from '../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedLongHistory } from '../dev/seeds/seeds'
 import { advanceClock } from './support/clock'
 import { launchApp } from './support/launchApp'
@@ -13,7 +14,7 @@ test.beforeEach(async ({ page }) => {
   const storage = {
     ...seedLongHistory(3),
     ...seedCalculator('napoletana', { pizzaCount: 9 }),
-    ...seedActiveBake({ stepIndex: 3, remainingSec: 600, isGuideOpen: false }),
+    ...seedActiveBake({ stepIndex: STEP.rest, remainingSec: 600, isGuideOpen: false }),
   }
   await launchApp(page, { storage })
   await expect(page.getByRole('timer')).toHaveText('10:00')

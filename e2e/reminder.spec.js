@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 
+import { STEP } from '../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../dev/seeds/seeds'
 import { advanceClock } from './support/clock'
 import { launchApp } from './support/launchApp'
@@ -10,7 +11,7 @@ import { pressButtons, pressGuardedButton } from './support/userActions'
 const REMINDER_LABEL = 'Dough ready to fold Napoletana: fold'
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { storage: seedActiveBake({ stepIndex: 3 }) })
+  await launchApp(page, { storage: seedActiveBake({ stepIndex: STEP.rest }) })
   await pressGuardedButton(page, 'Start timer')
 })
 

@@ -21,7 +21,7 @@ export function createLinking({ reminders, bakeStore }) {
       return reminders.addResponseListener(response => listener(URL_PREFIX + createReminderPath(response)))
     },
 
-    // Guide opens at the current step. That is the reminder's step, unless the baker has already passed it.
+    // Guide opens at the current step. That is the reminder's step, unless the user has already passed it.
     getStateFromPath(path) {
       const { bake } = bakeStore
       const remindedBakeId = REMINDER_PATH_PATTERN.exec(path)?.[1]

@@ -7,7 +7,7 @@ const MAX_QUEUE_LENGTH = 1000
 const MAX_BATCH_LENGTH = 100
 const PERMANENT_REJECTION_STATUSES = [413, 422]
 
-/** Queues usage events in storage and uploads them in batches. No method rejects: statistics never disturb a bake. */
+/** Queues usage events in storage and uploads them in batches. No method rejects, so callers need not await it. */
 export class Analytics {
   #storage
   #apiClient

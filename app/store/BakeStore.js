@@ -2,14 +2,14 @@ import { action, computed, makeObservable, observableRef } from 'mobx'
 
 import * as bakes from '../domain/bake'
 import { MINUTE_MS } from '../domain/duration'
-import { estimateReadyTimeMs } from '../domain/forecast'
+import { estimateReadyTimeMs } from '../domain/readyTime'
 import * as timers from '../domain/timer'
 import { readActiveBake, writeActiveBake } from './activeBakeStorage'
 
 const KEEP_AWAKE_BELOW_SEC = 15 * 60
 const EMPTY_STATE = { bake: null, timer: null, undoState: null }
 
-/** The active bake and its timer. Each action applies a domain transition, saves, then calls `onTimerChange`. */
+/** The active bake and its timer. Each step or timer action applies a transition, saves, then calls `onTimerChange`. */
 export class BakeStore {
   bake = null
   timer = null
@@ -154,7 +154,7 @@ export class BakeStore {
     return this.#endBakeOnce(bakes.abandonBake, 'bake_abandoned')
   }
 
-  /** Forgets the bake in memory. */
+  /** Clears the bake in memory. */
   reset() {
     this.setState(EMPTY_STATE)
   }

@@ -1,10 +1,10 @@
-import { action, computed, createAtom, makeObservable, observable } from 'mobx'
+import { computed, createAtom, makeObservable } from 'mobx'
 
 import { MINUTE_MS, SECOND_MS } from '../domain/duration'
 
 /** The observable current time. It ticks on each whole second, and only while observed and in the foreground. */
 export class ClockStore {
-  isInForeground = true
+  #isInForeground = true
   #isObserved = false
   #timeoutId
   #atom = createAtom(
@@ -14,7 +14,7 @@ export class ClockStore {
   )
 
   constructor() {
-    makeObservable(this, { isInForeground: observable, currentMinuteMs: computed, setInForeground: action })
+    makeObservable(this, { currentMinuteMs: computed })
   }
 
   get currentTimeMs() {
@@ -28,7 +28,7 @@ export class ClockStore {
   }
 
   setInForeground(isInForeground) {
-    this.isInForeground = isInForeground
+    this.#isInForeground = isInForeground
     this.#tick()
   }
 
@@ -44,7 +44,7 @@ export class ClockStore {
 
   #scheduleTick() {
     clearTimeout(this.#timeoutId)
-    if (this.#isObserved && this.isInForeground) {
+    if (this.#isObserved && this.#isInForeground) {
       this.#timeoutId = setTimeout(() => this.#tick(), SECOND_MS - (Date.now() % SECOND_MS))
     }
   }

@@ -29,7 +29,7 @@ export class ReminderStore {
     })
   }
 
-  /** Why the current timer may not ring on time: 'disabled', 'denied', 'failed', 'inexact', or null. */
+  /** Why the current reminder may not be delivered on time: 'disabled', 'denied', 'failed', 'inexact', or null. */
   get deliveryProblem() {
     const { timer } = this.bakeStore
     if (!timer) return null
@@ -100,7 +100,7 @@ export class ReminderStore {
     const { bake, timer } = this.bakeStore
     const isAllowed = this.preferencesStore.prefs.notificationsEnabled && this.permissionStatus !== 'denied'
     const plan = isAllowed && timer ? planReminder(bake, timer) : null
-    // This timer's reminder is about to ring, or is late. Cancelling it now would silence it.
+    // This timer's reminder is imminent or late. Cancelling it now would prevent its delivery.
     if (plan && this.#hasReminder(timer) && isImminent(plan)) return
 
     // A force-stop deletes Android's alarms without notice, so a pending reminder is always scheduled again.

@@ -1,15 +1,12 @@
-import { expect, test } from '@playwright/test'
-
 import { i18n } from '../../app/i18n'
 import { launchApp } from '../../e2e/support/launchApp'
+import { test } from '../../e2e/support/test'
 import { SCENES } from './scenes'
 
 const SETTLE_DURATION_MS = 500
 
 for (const [sceneName, { prepare, steps = [], ...launchOptions }] of Object.entries(SCENES)) {
   test(sceneName, async ({ page }, { project }) => {
-    const pageErrors = []
-    page.on('pageerror', error => pageErrors.push(error.message))
     const devToolsSession = await page.context().newCDPSession(page)
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: project.metadata.safeAreaInsets })
 
@@ -24,6 +21,5 @@ for (const [sceneName, { prepare, steps = [], ...launchOptions }] of Object.entr
       await page.waitForTimeout(SETTLE_DURATION_MS)
       await page.screenshot({ path: `screenshots/${project.name}-${colorScheme}/${sceneName}.png` })
     }
-    expect(pageErrors).toEqual([])
   })
 }

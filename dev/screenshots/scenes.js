@@ -1,3 +1,4 @@
+import { STEP } from '../seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../seeds/seeds'
 import { SERVER_RECIPES } from '../seeds/serverRecipes'
 import {
@@ -16,9 +17,9 @@ const LONGEST_NOTE = 'The rim was light and spotted, but the centre stayed a lit
   .repeat(7)
   .slice(0, 500)
 const LARGEST_INPUTS = { pizzaCount: 20, ballWeightG: 400, hydrationPct: 62.5, saltPct: 3.5, riseHours: 10.5 }
-const RISING = { stepIndex: 5, remainingSec: 11_922 }
-const LONGEST_RISE = { stepIndex: 5, inputs: { riseHours: 48 }, remainingSec: 147_900 }
-const REST_EXPIRED = { stepIndex: 3, remainingSec: -240 }
+const RISING = { stepIndex: STEP.bulk, remainingSec: 11_922 }
+const LONGEST_RISE = { stepIndex: STEP.bulk, inputs: { riseHours: 48 }, remainingSec: 147_900 }
+const REST_EXPIRED = { stepIndex: STEP.rest, remainingSec: -240 }
 const HISTORY = seedHistory([
   { daysAgo: 0, rating: 5, note: 'Best rim so far. Stone one shelf higher next time.' },
   { recipeId: 'same-day', inputs: { ballWeightG: 260, riseHours: 6 }, daysAgo: 1, rating: 4 },
@@ -50,8 +51,8 @@ const routeCatalogWithoutImages = routeCatalog(route =>
 export const SCENES = {
   'home-first-launch': {},
   'home-history': { storage: HISTORY },
-  'home-untimed': createHomeScene({ stepIndex: 6 }),
-  'home-idle': createHomeScene({ stepIndex: 5 }),
+  'home-untimed': createHomeScene({ stepIndex: STEP.ball }),
+  'home-idle': createHomeScene({ stepIndex: STEP.bulk }),
   'home-running': createHomeScene(RISING),
   'home-longest-countdown': createHomeScene(LONGEST_RISE),
   'home-paused': createHomeScene({ recipeId: null, stepIndex: 3, remainingSec: 4000, isPaused: true }),
@@ -99,12 +100,12 @@ export const SCENES = {
   'guide-mix': createGuideScene({}),
   'guide-small-yeast': createGuideScene({}, pressButton('guide.dilution.label')),
   'guide-untimed': createGuideScene({ recipeId: 'type-405', stepIndex: 6 }),
-  'guide-troubleshooting': createGuideScene({ stepIndex: 2 }, pressButton('guide.troubleshooting')),
-  'guide-idle': createGuideScene({ stepIndex: 5 }),
+  'guide-troubleshooting': createGuideScene({ stepIndex: STEP.knead }, pressButton('guide.troubleshooting')),
+  'guide-idle': createGuideScene({ stepIndex: STEP.bulk }),
   'guide-running': createGuideScene(RISING),
   'guide-longest-countdown': createGuideScene(LONGEST_RISE),
   'guide-paused': createGuideScene({ recipeId: 'after-work', stepIndex: 5, remainingSec: 1000, isPaused: true }),
-  'guide-expired-rise': createGuideScene({ stepIndex: 8, remainingSec: -40_000 }),
+  'guide-expired-rise': createGuideScene({ stepIndex: STEP.oven, remainingSec: -40_000 }),
   'guide-reminders-denied': { ...createGuideScene(REST_EXPIRED), permission: 'denied' },
   'guide-reminders-inexact': { ...createGuideScene(RISING), permission: 'inexact' },
   'guide-reminders-disabled': { storage: { ...seedActiveBake(RISING), ...seedPrefs({ notificationsEnabled: false }) } },
@@ -115,9 +116,14 @@ export const SCENES = {
     pressButton('guide.showSteps'),
     openStep(4),
   ),
-  'guide-pizza-idle': createGuideScene({ stepIndex: 11, pizzaIndex: 1 }),
-  'guide-pizza-running': createGuideScene({ stepIndex: 11, inputs: LARGEST_INPUTS, pizzaIndex: 18, remainingSec: 200 }),
-  'guide-pizza-expired': createGuideScene({ stepIndex: 11, remainingSec: -5 }),
+  'guide-pizza-idle': createGuideScene({ stepIndex: STEP.bake, pizzaIndex: 1 }),
+  'guide-pizza-running': createGuideScene({
+    stepIndex: STEP.bake,
+    inputs: LARGEST_INPUTS,
+    pizzaIndex: 18,
+    remainingSec: 200,
+  }),
+  'guide-pizza-expired': createGuideScene({ stepIndex: STEP.bake, remainingSec: -5 }),
 
   'sheet-ingredients': createGuideScene(RISING, pressButton('ingredient.title')),
   'sheet-ingredients-largest': createGuideScene(
@@ -131,10 +137,13 @@ export const SCENES = {
     pressButton('guide.moreOptions'),
     pressButton('guide.abandon.action'),
   ),
-  'sheet-finish': createGuideScene({ stepIndex: 11, rating: 4 }, pressButton('guide.finish')),
-  'sheet-finish-longest-note': createGuideScene({ stepIndex: 11, note: LONGEST_NOTE }, pressButton('guide.finish')),
+  'sheet-finish': createGuideScene({ stepIndex: STEP.bake, rating: 4 }, pressButton('guide.finish')),
+  'sheet-finish-longest-note': createGuideScene(
+    { stepIndex: STEP.bake, note: LONGEST_NOTE },
+    pressButton('guide.finish'),
+  ),
   'sheet-finish-failed': createGuideScene(
-    { stepIndex: 11, rating: 4 },
+    { stepIndex: STEP.bake, rating: 4 },
     pressButton('guide.finish'),
     failStorage('setItem'),
     pressButton('finish.save'),

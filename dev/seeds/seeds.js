@@ -48,7 +48,14 @@ export function seedCalculator(recipeId, inputs) {
 }
 
 /** Without `remainingSec` the timer is idle. A negative `remainingSec` has expired by `SEED_TIME_MS`. */
-export function seedActiveBake({ recipeId = 'napoletana', inputs, stepIndex = 0, remainingSec, isPaused, ...fields }) {
+export function seedActiveBake({
+  recipeId = 'napoletana',
+  inputs,
+  stepIndex = 0,
+  remainingSec,
+  isPaused,
+  ...fields
+} = {}) {
   const recipe = getRecipe(recipeId)
   const bake = {
     ...createBakeAtStep({ serialNumber: 1, recipe, inputs, stepIndex, currentTimeMs: SEED_TIME_MS }),

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import fakeCatalog from '../../dev/fakeServer/catalog.json'
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton, getHeading } from '../support/queries'
 import { readStoredValue } from '../support/storedState'
 import { TestDevice } from '../support/TestDevice'

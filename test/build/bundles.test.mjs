@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import path from 'node:path'
 import { before, describe, it } from 'node:test'
 
-import { exportBundle } from '../../scripts/exportBundles.mjs'
+import { exportBundle } from '../../scripts/exportBundle.mjs'
 
 for (const platform of ['ios', 'android']) {
   describe(`${platform} release bundle`, () => {

@@ -17,7 +17,7 @@ it.each(OVERLAYS)('closes %s and stays on its screen', async (_, storageEntries,
 })
 
 it('leaves Guide on the press after the one that closed a sheet', async () => {
-  const device = await launchApp(seedActiveBake({}))
+  const device = await launchApp(seedActiveBake())
   await pressControl('Ingredients')
 
   await device.pressBackButton()

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { MINUTE_MS } from '../support/durations'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton, getHeading } from '../support/queries'
 import { pressControl } from '../support/userActions'
 

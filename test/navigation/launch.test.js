@@ -2,16 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import * as SplashScreen from 'expo-splash-screen'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton, getHeading } from '../support/queries'
 import { readAllEntries, replaceAllEntries } from '../support/storedState'
 import { TestDevice } from '../support/TestDevice'
 import { advanceTime, pressControl, pressControls } from '../support/userActions'
 
 it('keeps the splash screen, and renders no screen, until the stored state has loaded', async () => {
-  await replaceAllEntries(seedActiveBake({}))
+  await replaceAllEntries(seedActiveBake())
   const storedKeys = await AsyncStorage.getAllKeys()
   AsyncStorage.getAllKeys.mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 2000, storedKeys)))
   await launchApp()
@@ -36,7 +36,7 @@ it('reopens Guide, with Home beneath, if the app was left in Guide', async () =>
 })
 
 it('opens Home if the app was left outside Guide', async () => {
-  const device = await launchApp(seedActiveBake({}))
+  const device = await launchApp(seedActiveBake())
   await pressControls(['Back', 'Recipes'])
 
   await device.restartApp()

@@ -1,6 +1,6 @@
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { MINUTE_MS } from '../support/durations'
 import { launchAndStartTimer } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton, getHeading } from '../support/queries'
 import { pressControl, pressControls, swipeToStep } from '../support/userActions'
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { MINUTE_MS } from '../support/durations'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { advanceTime } from '../support/userActions'
 import { recordRenders } from './recordRenders'
 import { listWrittenKeys } from './storageCalls'

@@ -1,7 +1,7 @@
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 import { readAllEntries, readStoredValue } from '../support/storedState'
 import { INSTALL_ID, STORED_ENTRIES } from './storedEntries'
 

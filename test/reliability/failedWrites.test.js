@@ -1,6 +1,6 @@
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
 
 let device

@@ -1,8 +1,8 @@
 import { GENERIC_RECIPE } from '../../app/catalog/genericRecipe'
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 
 const RUNNING_REST_ENTRIES = seedActiveBake({ stepIndex: STEP.rest, remainingSec: 1200 })
 

@@ -1,7 +1,7 @@
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
 
 let reminders

@@ -1,6 +1,6 @@
 import { serializeValue } from '../../app/domain/storageFormat'
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../dev/seeds/seeds'
-import { STEP } from '../support/napoletanaSteps'
 
 export const INSTALL_ID = 'stored-install-id'
 

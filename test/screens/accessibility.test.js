@@ -1,9 +1,9 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { OVERLAYS, SCREENS } from '../support/scenes'
 import { advanceTime, pressControls } from '../support/userActions'
 

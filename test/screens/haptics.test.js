@@ -1,8 +1,8 @@
 import * as Haptics from 'expo-haptics'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { launchAndOpenCalculator, launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { advanceTime, pressControl } from '../support/userActions'
 
 const LIGHT = Haptics.ImpactFeedbackStyle.Light

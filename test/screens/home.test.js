@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedHistory } from '../../dev/seeds/seeds'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton, getHeading, HOME_HINT, listButtonLabels, queryButton } from '../support/queries'
 import { advanceTime, pressControl } from '../support/userActions'
 

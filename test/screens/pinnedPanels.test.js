@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, Dimensions } from 'react-native'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { launchAndOpenCalculator, launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { getButton } from '../support/queries'
 
 function setWindow(dimensions) {

@@ -18,7 +18,7 @@ describe.each([
 ])('when reduced motion is $isReduced', ({ isReduced, isPageAnimated, screenAnimation, dialogAnimation }) => {
   beforeEach(async () => {
     useReducedMotion.mockReturnValue(isReduced)
-    await launchApp(seedActiveBake({}))
+    await launchApp(seedActiveBake())
   })
 
   it(`turns the page ${isPageAnimated ? 'with' : 'without'} animation`, async () => {

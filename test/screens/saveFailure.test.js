@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { launchApp } from '../support/launch'
-import { STEP } from '../support/napoletanaSteps'
 import { readStoredValue } from '../support/storedState'
 import { pressControl, pressControls } from '../support/userActions'
 
@@ -10,7 +10,7 @@ const FAILURE_MESSAGE = 'Your last change isn’t saved'
 
 describe.each([
   ['a Calculator input', 'calcSettings', {}, ['Calculator'], ['More pizzas'], { pizzaCount: 5 }],
-  ['a step action', 'activeBake', seedActiveBake({}), [], ['Next: Rest'], { currentStep: 1 }],
+  ['a step action', 'activeBake', seedActiveBake(), [], ['Next: Rest'], { currentStep: 1 }],
   [
     'a timer action',
     'timerState',

@@ -1,9 +1,9 @@
 import { GENERIC_RECIPE } from '../../app/catalog/genericRecipe'
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../dev/seeds/seeds'
 import { FakeAnalytics } from '../fakes/FakeAnalytics'
 import { REFERENCE_SETTINGS } from '../support/domainFixtures'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 
 let device
 let analytics

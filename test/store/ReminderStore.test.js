@@ -1,8 +1,8 @@
 import { i18n } from '../../app/i18n'
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedPrefs } from '../../dev/seeds/seeds'
 import { flushPromises, suspendCalls } from '../support/asyncControl'
 import { HeadlessDevice } from '../support/HeadlessDevice'
-import { STEP } from '../support/napoletanaSteps'
 
 // Both timers have their reminder in 10 minutes.
 const IDLE_ENTRIES = seedActiveBake({ stepIndex: STEP.rest })

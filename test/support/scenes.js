@@ -1,5 +1,5 @@
+import { STEP } from '../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedHistory } from '../../dev/seeds/seeds'
-import { STEP } from './napoletanaSteps'
 
 // Every screen, sheet and dialog, as `[name, storageEntries, labels of the buttons that lead to it]`.
 const HISTORY = seedHistory([{ rating: 4 }])
@@ -14,7 +14,7 @@ export const SCREENS = [
   ['Recipes', {}, ['Recipes']],
   ['Recipe detail', {}, ['Recipes', /^Napoletana,/]],
   ['Calculator', seedCalculator('napoletana'), ['Calculator']],
-  ['Guide on the first step', seedActiveBake({}), []],
+  ['Guide on the first step', seedActiveBake(), []],
   ['Guide with a running timer', RUNNING_TIMER, []],
   ['Guide with Undo', RUNNING_TIMER, ['Skip']],
   ['Guide on the final step', FINAL_STEP, []],

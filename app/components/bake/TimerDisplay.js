@@ -20,7 +20,7 @@ export const TimerDisplay = observer(function TimerDisplay({ runningLabel }) {
   return (
     <Row style={styles.row}>
       {timerStatus === 'expired' ? (
-        <AppText role='alert' variant={isNarrow ? 'title' : 'headline'} color='primary'>
+        <AppText role='alert' variant={isNarrow ? 'subtitle' : 'headline'} color='primary'>
           {t(`timer.expired.${getUpcomingStage(bake)}`)}
         </AppText>
       ) : (
@@ -31,7 +31,7 @@ export const TimerDisplay = observer(function TimerDisplay({ runningLabel }) {
   )
 })
 
-// The only component that renders every second.
+// A separate component, so that a tick does not render its parent.
 const Countdown = observer(function Countdown({ variant }) {
   const { t } = useTranslation()
   const formatter = useFormatter()

@@ -22,17 +22,6 @@ export function Section({ title, caption, children }) {
   )
 }
 
-/** Renders nothing if `text` is null. */
-export function TextSection({ title, text }) {
-  if (text === null) return null
-
-  return (
-    <Section title={title}>
-      <AppText color='textMuted'>{text}</AppText>
-    </Section>
-  )
-}
-
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
 })

@@ -12,7 +12,7 @@ import { Button } from '../core/Button'
 
 const MIN_WIDTH_FOR_TWO_BUTTONS = 280
 
-/** The footer of the current step. Its main button is primary only once the timer has nothing left to count. */
+/** The footer of the current step. Its main button is primary only with no timer or an expired one. */
 export const CurrentStepActions = observer(function CurrentStepActions({ bake, onFinish }) {
   const { t } = useTranslation()
   const guardPress = useDoubleTapGuard()

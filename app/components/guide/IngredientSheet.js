@@ -7,8 +7,8 @@ import { AmountList } from '../bake/AmountList'
 import { YeastAlternatives } from '../bake/YeastAlternatives'
 import { AppText } from '../core/AppText'
 import { Card } from '../core/Card'
-import { TextSection } from '../core/Section'
 import { Sheet } from '../core/Sheet'
+import { TextSection } from '../core/TextSection'
 
 export function IngredientSheet({ bake, onClose }) {
   const { t } = useTranslation()

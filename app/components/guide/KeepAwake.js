@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite'
 
 import { useRootStore } from '../../context/StoreContext'
 
-/** Keeps the screen on while the baker has their hands in the dough or a timer is about to end. */
+/** Keeps the screen on during an untimed step, and while a timer is about to end. */
 export const KeepAwake = observer(function KeepAwake() {
   const isFocused = useIsFocused()
   const { bakeStore } = useRootStore()

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useRootStore } from '../../context/StoreContext'
 import { Notice } from '../core/Notice'
 
-/** Names the reason why the current timer may not ring on time, and leads to the fix. */
+/** Names the reason why the current reminder may not be delivered on time, and leads to the fix. */
 export const ReminderBanner = observer(function ReminderBanner() {
   const { t } = useTranslation()
   const navigation = useNavigation()

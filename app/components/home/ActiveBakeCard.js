@@ -7,6 +7,7 @@ import { Divider } from 'react-native-paper'
 import { useFormatter } from '../../context/FormatterContext'
 import { useRootStore } from '../../context/StoreContext'
 import { getCurrentStep, getNextStep } from '../../domain/bake'
+import { useCardImageStyle } from '../../hooks/useCardImageStyle'
 import { RADIUS, SPACING } from '../../style/tokens'
 import { StepProgress } from '../bake/StepProgress'
 import { TimerDisplay } from '../bake/TimerDisplay'
@@ -16,7 +17,6 @@ import { IconLabel } from '../core/IconLabel'
 import { Row } from '../core/Row'
 import { Touchable } from '../core/Touchable'
 import { CatalogImage } from '../recipe/CatalogImage'
-import { useCardImageStyle } from './useCardImageStyle'
 
 export const ActiveBakeCard = observer(function ActiveBakeCard({ bake }) {
   const { t } = useTranslation()
@@ -57,14 +57,14 @@ export const ActiveBakeCard = observer(function ActiveBakeCard({ bake }) {
             </AppText>
           )}
         </View>
-        <Outlook />
+        <ReadyTimeEstimate />
         <Button label={t('home.continue')} onPress={openGuide} />
       </View>
     </Touchable>
   )
 })
 
-const Outlook = observer(function Outlook() {
+const ReadyTimeEstimate = observer(function ReadyTimeEstimate() {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { bakeStore, clockStore } = useRootStore()
@@ -72,7 +72,7 @@ const Outlook = observer(function Outlook() {
   if (readyTimeMs === null) return null
 
   return (
-    <View style={styles.outlook}>
+    <View style={styles.estimate}>
       <Divider bold />
       {timerStatus === 'idle' ? (
         <IconLabel icon='alarm' color='warning'>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
   step: { marginTop: SPACING.xs },
   untimedTitle: { paddingVertical: 9 },
-  outlook: { gap: SPACING.md, marginBottom: SPACING.xs },
+  estimate: { gap: SPACING.md, marginBottom: SPACING.xs },
 })

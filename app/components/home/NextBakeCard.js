@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useCardImageStyle } from '../../hooks/useCardImageStyle'
 import { STEP_ILLUSTRATIONS } from '../../style/illustrations'
 import { RADIUS, SPACING } from '../../style/tokens'
 import { AppText } from '../core/AppText'
 import { Box } from '../core/Box'
 import { Button } from '../core/Button'
 import { CatalogImage } from '../recipe/CatalogImage'
-import { useCardImageStyle } from './useCardImageStyle'
 
 export function NextBakeCard({ onStart }) {
   const { t } = useTranslation()

@@ -34,6 +34,7 @@ export function RecipeList() {
       data={filterRecipes(recipes, filter)}
       keyExtractor={recipe => recipe.id}
       renderItem={({ item }) => <RecipeCard recipe={item} />}
+      // Scroll anchoring would move the filters off the screen when a filter change prepends recipes.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       refreshControl={

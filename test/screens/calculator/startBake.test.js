@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator } from '../../../dev/seeds/seeds'
 import { launchAndOpenCalculator, launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, getHeading, queryButton } from '../../support/queries'
 import { pressControl, typeText } from '../../support/userActions'
 

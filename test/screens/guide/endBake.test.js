@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { launchAndStartTimer } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, getHeading, queryButton } from '../../support/queries'
 import { pressControl, typeText } from '../../support/userActions'
 

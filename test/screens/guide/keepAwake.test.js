@@ -1,6 +1,6 @@
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../../dev/seeds/seeds'
 import { launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { advanceTime, pressControl } from '../../support/userActions'
 
 let mockWakeLockCount = 0

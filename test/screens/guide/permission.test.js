@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
 import { MINUTE_MS } from '../../support/durations'
 import { launchAndStartTimer, launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, queryButton } from '../../support/queries'
 import { pressControl } from '../../support/userActions'
 

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
 import { HOUR_MS, MINUTE_MS } from '../../support/durations'
 import { launchAndStartTimer } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, getHeading } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
 import { advanceTime, pressControl } from '../../support/userActions'

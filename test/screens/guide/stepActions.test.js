@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake } from '../../../dev/seeds/seeds'
 import { launchAndStartTimer, launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, getHeading, listButtonLabels } from '../../support/queries'
 import {
   advanceTime,

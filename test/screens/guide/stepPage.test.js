@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
 import { SERVER_RECIPES } from '../../../dev/seeds/serverRecipes'
 import { launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getHeading, getImageSources, queryButton } from '../../support/queries'
 import { TestDevice } from '../../support/TestDevice'
 import { loadTopImage, pressControl, startBake } from '../../support/userActions'

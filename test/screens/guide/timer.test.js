@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
 import { HOUR_MS, MINUTE_MS } from '../../support/durations'
 import { launchAndOpenCalculator, launchAndStartTimer, launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, listButtonLabels } from '../../support/queries'
 import { advanceTime, enterText, openStepList, pressControl, pressControlWithoutDelay } from '../../support/userActions'
 

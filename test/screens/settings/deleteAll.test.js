@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedCalculator, seedHistory, seedPrefs } from '../../../dev/seeds/seeds'
 import { launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getButton, getHeading, getInputValues, HOME_HINT } from '../../support/queries'
 import { readStoredValue } from '../../support/storedState'
 import { openRecipe, pressControl, pressControls } from '../../support/userActions'

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedCalculator } from '../../../dev/seeds/seeds'
 import { setLocalization } from '../../fakes/fakeLocalization'
 import { launchAndStartTimer, launchApp } from '../../support/launch'
-import { STEP } from '../../support/napoletanaSteps'
 import { getInputValues } from '../../support/queries'
 import { pressControl, pressControls } from '../../support/userActions'
 

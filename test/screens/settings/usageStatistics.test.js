@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
+import { STEP } from '../../../dev/seeds/napoletanaSteps'
 import { seedActiveBake, seedPrefs } from '../../../dev/seeds/seeds'
-import { STEP } from '../../support/napoletanaSteps'
 import { TestDevice } from '../../support/TestDevice'
 import { openRecipe, pressControl, pressControls, startBake } from '../../support/userActions'
 

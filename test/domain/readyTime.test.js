@@ -1,4 +1,4 @@
-import { estimateReadyTimeMs } from '../../app/domain/forecast'
+import { estimateReadyTimeMs } from '../../app/domain/readyTime'
 import { createActiveBake } from '../support/domainFixtures'
 
 const CURRENT_TIME_MS = Date.parse('2027-01-09T09:00:30Z')
