@@ -20,7 +20,7 @@ function listControls() {
     .filter(element => !isHiddenFromAccessibility(element))
     .map(element => {
       const { props } = element
-      const { minHeight, minWidth } = StyleSheet.flatten(props.style)
+      const { minHeight, minWidth } = StyleSheet.flatten(props.style) ?? {}
       return {
         isInput: isInputElement(element),
         label: props['aria-label'] ?? props.accessibilityLabel,
