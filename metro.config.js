@@ -1,3 +1,6 @@
+// Expo's development server calls Promise.withResolvers on every reload, and Node 20 lacks it.
+require('core-js/es/promise/with-resolvers')
+
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
