@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useRootStore } from '../../context/StoreContext'
 import { MAX_NOTE_LENGTH } from '../../domain/bake'
@@ -11,7 +11,6 @@ import { RADIUS, SPACING, TEXT_VARIANTS } from '../../style/tokens'
 import { StarRatingInput } from '../bake/StarRating'
 import { ActionFailureNotice } from '../core/ActionFailureNotice'
 import { AppText } from '../core/AppText'
-import { Box } from '../core/Box'
 import { Button } from '../core/Button'
 import { Sheet } from '../core/Sheet'
 
@@ -28,7 +27,7 @@ export function FinishSheet({ bake, onClose }) {
   return (
     <Sheet title={t('finish.title')} isTitleCentered onClose={onClose}>
       <StarRatingInput rating={bake.rating} onChange={rating => bakeStore.setRating(rating)} />
-      <Box fill='surface' style={styles.noteField}>
+      <View>
         <BottomSheetTextInput
           multiline
           aria-label={t('finish.noteLabel')}
@@ -38,12 +37,12 @@ export function FinishSheet({ bake, onClose }) {
           maxLength={MAX_NOTE_LENGTH}
           value={note}
           onChangeText={text => bakeStore.setNote(text)}
-          style={[styles.noteInput, { color: colors.text }]}
+          style={[styles.noteInput, { color: colors.text, backgroundColor: colors.surface }]}
         />
         <AppText variant='caption' color={note.length < MAX_NOTE_LENGTH ? 'textMuted' : 'error'} style={styles.counter}>
           {t('finish.noteLength', { length: note.length, max: MAX_NOTE_LENGTH })}
         </AppText>
-      </Box>
+      </View>
       {hasFailed && <ActionFailureNotice />}
       <Button label={t('finish.save')} onPress={saveBake} />
     </Sheet>
@@ -51,7 +50,6 @@ export function FinishSheet({ bake, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  noteField: { borderRadius: RADIUS.card },
   noteInput: {
     ...TEXT_VARIANTS.body,
     minHeight: 100,
@@ -61,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     textAlignVertical: 'top',
   },
-  counter: { textAlign: 'right', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  counter: { textAlign: 'right', paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
 })
