@@ -7,5 +7,5 @@ const RESERVED_HEIGHT = 540
 
 /** Sizes the image of a Home card so that the card's button is visible without scrolling on a small phone too. */
 export function useCardImageStyle() {
-  return { height: clamp(useWindowDimensions().height - RESERVED_HEIGHT, 96, 250) }
+  return { height: clamp(useWindowDimensions().height - RESERVED_HEIGHT, 102, 250) }
 }

@@ -13,7 +13,10 @@ for (const [sceneName, { prepare, steps = [], ...launchOptions }] of Object.entr
     await prepare?.(page)
     await launchApp(page, launchOptions)
     await page.getByRole('heading').first().waitFor()
-    for (const runStep of steps) await runStep(page, i18n.getFixedT(project.metadata.language))
+    for (const runStep of steps) {
+      await runStep(page, i18n.getFixedT(project.metadata.language))
+      await page.waitForTimeout(SETTLE_DURATION_MS)
+    }
     await page.mouse.move(0, 0)
 
     for (const colorScheme of ['light', 'dark']) {

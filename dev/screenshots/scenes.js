@@ -102,6 +102,7 @@ export const SCENES = {
   'guide-untimed': createGuideScene({ recipeId: 'type-405', stepIndex: 6 }),
   'guide-troubleshooting': createGuideScene({ stepIndex: STEP.knead }, pressButton('guide.troubleshooting')),
   'guide-idle': createGuideScene({ stepIndex: STEP.bulk }),
+  'guide-idle-longest': createGuideScene({ recipeId: null, stepIndex: 3, inputs: { riseHours: 72 } }),
   'guide-running': createGuideScene(RISING),
   'guide-longest-countdown': createGuideScene(LONGEST_RISE),
   'guide-paused': createGuideScene({ recipeId: 'after-work', stepIndex: 5, remainingSec: 1000, isPaused: true }),

@@ -7,7 +7,7 @@ import { useRootStore } from '../../context/StoreContext'
 import { isBakingPizzas } from '../../domain/bake'
 import { AppText } from '../core/AppText'
 
-const MIN_WIDTH = 76
+const MIN_WIDTH = 68
 
 /** Two short lines beside the countdown: the pizza number, the timer's state, or when it ends or ended. */
 export const TimerCaption = observer(function TimerCaption({ runningLabel }) {

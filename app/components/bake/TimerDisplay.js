@@ -11,20 +11,24 @@ import { AppText } from '../core/AppText'
 import { Row } from '../core/Row'
 import { TimerCaption } from './TimerCaption'
 
+// The largest type at which each text fits beside its caption.
+const REGULAR_VARIANTS = { countdown: 'countdown', duration: 'display', expired: 'headline' }
+const NARROW_VARIANTS = { countdown: 'display', duration: 'headline', expired: 'subtitle' }
+
 /** The countdown of the current timer, or what is due once it has expired. `runningLabel` introduces its end time. */
 export const TimerDisplay = observer(function TimerDisplay({ runningLabel }) {
   const { t } = useTranslation()
   const { bake, timerStatus } = useRootStore().bakeStore
-  const isNarrow = useIsNarrow()
+  const variants = useIsNarrow() ? NARROW_VARIANTS : REGULAR_VARIANTS
 
   return (
     <Row style={styles.row}>
       {timerStatus === 'expired' ? (
-        <AppText role='alert' variant={isNarrow ? 'subtitle' : 'headline'} color='primary'>
+        <AppText role='alert' variant={variants.expired} color='primary'>
           {t(`timer.expired.${getUpcomingStage(bake)}`)}
         </AppText>
       ) : (
-        <Countdown variant={isNarrow ? 'display' : 'countdown'} />
+        <Countdown variants={variants} />
       )}
       <TimerCaption runningLabel={runningLabel} />
     </Row>
@@ -32,7 +36,7 @@ export const TimerDisplay = observer(function TimerDisplay({ runningLabel }) {
 })
 
 // A separate component, so that a tick does not render its parent.
-const Countdown = observer(function Countdown({ variant }) {
+const Countdown = observer(function Countdown({ variants }) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { remainingSec, timerStatus } = useRootStore().bakeStore
@@ -42,7 +46,11 @@ const Countdown = observer(function Countdown({ variant }) {
   const showsDuration = timerStatus === 'idle' && remainingSec >= 3600
 
   return (
-    <AppText role='timer' aria-label={t('timer.remaining', { duration })} variant={variant}>
+    <AppText
+      role='timer'
+      aria-label={t('timer.remaining', { duration })}
+      variant={showsDuration ? variants.duration : variants.countdown}
+    >
       {showsDuration ? duration : formatCountdown(remainingSec)}
     </AppText>
   )
