@@ -8,7 +8,7 @@ import { after, before, describe, it } from 'node:test'
 import { fileURLToPath } from 'node:url'
 
 import { XML } from 'expo/config-plugins'
-import plist from 'plist'
+import { parse as parsePlist } from 'plist'
 import { PNG } from 'pngjs'
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
@@ -48,7 +48,7 @@ function readXml(filePath) {
 }
 
 function readPlist(filePath) {
-  return plist.parse(readText(filePath))
+  return parsePlist(readText(filePath))
 }
 
 function readImage(filePath) {
