@@ -1,4 +1,4 @@
-import { assert, asyncModelRun, commands, constantFrom, property } from 'fast-check'
+import { assert, asyncModelRun, asyncProperty, commands, constantFrom } from 'fast-check'
 
 import { SEED_TIME_MS } from '../../dev/seeds/seeds'
 import { flushPromises } from '../support/asyncControl'
@@ -82,7 +82,10 @@ it('matches the model of bake, timer, history and reminder after each action of 
   const commandArbitrary = actionArbitrary.map(action => createCommand(action, transitionCounts))
   const sequenceArbitrary = commands([commandArbitrary], { maxCommands: 80, size: 'max' })
 
-  await assert(property(sequenceArbitrary, constantFrom('granted', 'denied'), runSequence), { numRuns: 1000, seed: 1 })
+  await assert(asyncProperty(sequenceArbitrary, constantFrom('granted', 'denied'), runSequence), {
+    numRuns: 1000,
+    seed: 1,
+  })
 
   const rareTransitions = REQUIRED_TRANSITIONS.filter(name => (transitionCounts[name] ?? 0) < MIN_TRANSITION_COUNT)
   expect(rareTransitions).toEqual([])

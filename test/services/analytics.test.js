@@ -35,7 +35,8 @@ async function readQueuedNames() {
 
 /** Tracks an event and blocks its request. Returns a function that completes all pending work. */
 async function startBlockedUpload(eventName) {
-  const { promise, resolve } = Promise.withResolvers()
+  let resolve
+  const promise = new Promise(resolvePromise => (resolve = resolvePromise))
   axios.defaults.adapter.mockImplementationOnce(config => promise.then(() => server.handleRequest(config)))
   analytics.track(eventName)
   await flushPromises()
