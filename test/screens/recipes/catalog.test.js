@@ -55,6 +55,16 @@ describe('cached copy', () => {
     })
   })
 
+  it('is listed with no loading indicator while the request is pending', async () => {
+    device.server.networkState = 'unresponsive'
+    await device.restartApp()
+
+    await pressControl('Recipes')
+
+    expect(listRecipeTitles()).toEqual(SERVER_TITLES)
+    expect(screen.queryByText('Looking for more recipes…')).toBeNull()
+  })
+
   it('is kept by a launch that fails to read it', async () => {
     device.server.networkState = 'offline'
     device.storageFaults.unreadableKeyPattern = /catalogCache/
