@@ -70,6 +70,10 @@ export const SCENES = {
     steps: [OPEN_RECIPES, selectOption('recipes.filter.sameDay')],
   },
   'recipes-missing-image': { prepare: routeCatalogWithoutImages, steps: [OPEN_RECIPES] },
+  'recipe-withdrawn': {
+    prepare: routeCatalog(route => route.abort()),
+    steps: [OPEN_RECIPES, routeCatalogWithoutImages, openRow(0)],
+  },
   'recipe-top': { steps: [OPEN_RECIPES, openRow(0)] },
   'recipe-downloaded': { steps: [OPEN_RECIPES, selectOption('recipes.filter.longFerment'), openRow(2)] },
   'recipe-scrolled': { steps: [OPEN_RECIPES, openRow(2), scrollToText('recipe.equipment')] },
