@@ -1,6 +1,10 @@
 export const SECOND_MS = 1000
 export const MINUTE_MS = 60 * SECOND_MS
-const DAY_MS = 24 * 60 * MINUTE_MS
+export const DAY_MS = 24 * 60 * MINUTE_MS
+
+export function truncateToMinute(timeMs) {
+  return timeMs - (timeMs % MINUTE_MS)
+}
 
 export function splitMinutes(durationMin) {
   return { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 }

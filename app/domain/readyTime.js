@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from './duration'
+import { MINUTE_MS, SECOND_MS, truncateToMinute } from './duration'
 import { sumDurationsMin } from './schedule'
 import { getReadyStep } from './steps'
 import { getRemainingSec } from './timer'
@@ -11,5 +11,5 @@ export function estimateReadyTimeMs(bake, timer, currentTimeMs) {
 
   const currentStepSec = timer ? getRemainingSec(timer, currentTimeMs) : sumDurationsMin([currentStep]) * 60
   const readyTimeMs = currentTimeMs + currentStepSec * SECOND_MS + sumDurationsMin(laterSteps) * MINUTE_MS
-  return readyTimeMs - (readyTimeMs % MINUTE_MS)
+  return truncateToMinute(readyTimeMs)
 }

@@ -1,6 +1,6 @@
 import { computed, createAtom, makeObservable } from 'mobx'
 
-import { MINUTE_MS, SECOND_MS } from '../domain/duration'
+import { SECOND_MS, truncateToMinute } from '../domain/duration'
 
 /** The observable current time. It ticks on each whole second, and only while observed and in the foreground. */
 export class ClockStore {
@@ -24,7 +24,7 @@ export class ClockStore {
 
   /** The current time truncated to the minute, for observers that need not update every second. */
   get currentMinuteMs() {
-    return Math.floor(this.currentTimeMs / MINUTE_MS) * MINUTE_MS
+    return truncateToMinute(this.currentTimeMs)
   }
 
   setInForeground(isInForeground) {

@@ -3,15 +3,13 @@ import { GENERIC_RECIPE } from '../../app/catalog/genericRecipe'
 import { normalizeRecipe } from '../../app/catalog/normalizeRecipe'
 import { abandonBake, completeStep, createBake, finishBake } from '../../app/domain/bake'
 import { createDefaultSettings, getRecipeDefaults } from '../../app/domain/calcSettings'
-import { SECOND_MS } from '../../app/domain/duration'
+import { DAY_MS, SECOND_MS } from '../../app/domain/duration'
 import { getHistoryKey, serializeValue, STORAGE_KEYS } from '../../app/domain/storageFormat'
 import { createTimer, pauseTimer, startTimer } from '../../app/domain/timer'
 import { SERVER_RECIPES } from './serverRecipes'
 
 /** Saturday, 9:41 in Berlin. */
 export const SEED_TIME_MS = Date.parse('2027-01-09T08:41:00.000Z')
-
-const DAY_MS = 24 * 60 * 60 * SECOND_MS
 
 function getRecipe(recipeId) {
   return recipeId === null ? GENERIC_RECIPE : normalizeRecipe(SERVER_RECIPES.find(({ id }) => id === recipeId))

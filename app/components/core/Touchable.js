@@ -6,7 +6,7 @@ import { RADIUS, TOUCH_TARGET_SIZE } from '../../style/tokens'
 
 const ANDROID_9_API_LEVEL = 28
 
-/** The base of every control: a role, a pressed state and the minimum target size. `fill` is a palette key. */
+/** The base of every button: a role, a pressed state and the minimum target size. `fill` is a palette key. */
 export function Touchable({ role = 'button', fill, style, children, ...pressableProps }) {
   const colors = useColors()
 

@@ -31,6 +31,8 @@ export const StepPage = memo(function StepPage({ bake, step }) {
   const scrollViewRef = useRef(null)
   const scrollToOffset = y => scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced })
   const getText = field => formatter.formatRecipeText(step, field, bake)
+  const readinessText = getText('readinessText')
+  const troubleshootingText = getText('troubleshootingText')
   const isCurrent = step.index === bake.currentStep
   const image = <StepImage recipe={bake.recipe} step={step} />
   const timerCard = isCurrent && isTimedStep(step) && <TimerCard bake={bake} />
@@ -63,10 +65,8 @@ export const StepPage = memo(function StepPage({ bake, step }) {
             </>
           )}
           <AppText variant='instruction'>{getText('text')}</AppText>
-          {getText('readinessText') && <ReadinessCue text={getText('readinessText')} />}
-          {getText('troubleshootingText') && (
-            <Troubleshooting text={getText('troubleshootingText')} onExpand={scrollToOffset} />
-          )}
+          {readinessText && <ReadinessCue text={readinessText} />}
+          {troubleshootingText && <Troubleshooting text={troubleshootingText} onExpand={scrollToOffset} />}
           {/* On a short screen, the timer and the instruction come first. */}
           {!canPinPanel && image}
         </ScrollView>

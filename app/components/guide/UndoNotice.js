@@ -7,7 +7,7 @@ import { useRootStore } from '../../context/StoreContext'
 import { getCurrentStep } from '../../domain/bake'
 import { Notice } from '../core/Notice'
 
-/** Has no timeout: it stays until the next action, because a lost 17-hour timer cannot be set again from memory. */
+/** Has no timeout: it stays until the next action, because Undo is the only way to restore the previous timer. */
 export const UndoNotice = observer(function UndoNotice() {
   const { t } = useTranslation()
   const guardPress = useDoubleTapGuard()

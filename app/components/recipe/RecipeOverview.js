@@ -24,6 +24,7 @@ export const RecipeOverview = observer(function RecipeOverview({ recipe }) {
   const { pizzaCount } = useRootStore().calculatorStore.settings
   const textContext = { recipe, inputs: { pizzaCount, ballWeightG: recipe.defaultBallWeight } }
   const getText = field => formatter.formatRecipeText(recipe, field, textContext)
+  const description = getText('description')
 
   return (
     <>
@@ -34,7 +35,7 @@ export const RecipeOverview = observer(function RecipeOverview({ recipe }) {
           </AppText>
           <DifficultyTag difficulty={recipe.difficulty} />
         </Row>
-        {getText('description') && <AppText color='textMuted'>{getText('description')}</AppText>}
+        {description && <AppText color='textMuted'>{description}</AppText>}
       </View>
       <StatsCard
         stats={[
